@@ -1,0 +1,5 @@
+import type { Calls, Reasons } from '../contract/define';
+
+export const adminCalls = {} satisfies Calls;
+
+export const adminReasons = {} satisfies Reasons;

@@ -1,0 +1,5 @@
+import type { Calls, Reasons } from '../contract/define';
+
+export const finderCalls = {} satisfies Calls;
+
+export const finderReasons = {} satisfies Reasons;

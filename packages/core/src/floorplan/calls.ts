@@ -1,0 +1,5 @@
+import type { Calls, Reasons } from '../contract/define';
+
+export const floorplanCalls = {} satisfies Calls;
+
+export const floorplanReasons = {} satisfies Reasons;

@@ -1,0 +1,5 @@
+import type { Calls, Reasons } from '../contract/define';
+
+export const notificationsCalls = {} satisfies Calls;
+
+export const notificationsReasons = {} satisfies Reasons;

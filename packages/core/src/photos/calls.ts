@@ -1,0 +1,5 @@
+import type { Calls, Reasons } from '../contract/define';
+
+export const photosCalls = {} satisfies Calls;
+
+export const photosReasons = {} satisfies Reasons;

@@ -1,0 +1,5 @@
+import type { Calls, Reasons } from '../contract/define';
+
+export const socialCalls = {} satisfies Calls;
+
+export const socialReasons = {} satisfies Reasons;

@@ -1,0 +1,5 @@
+import type { Calls, Reasons } from '../contract/define';
+
+export const venuesCalls = {} satisfies Calls;
+
+export const venuesReasons = {} satisfies Reasons;
