@@ -1,0 +1,17 @@
+import type { Reservation } from '../booking/schema';
+
+type Shared = Pick<Reservation, 'chipIn' | 'depositHeldCents' | 'partySize'>;
+
+/** One friend's part of the deposit. It is rounded down, so the host keeps the odd cents. */
+export function shareOf({ chipIn, depositHeldCents, partySize }: Shared): number {
+  return chipIn?.shareCents ?? Math.floor(depositHeldCents / partySize);
+}
+
+export function canShareDeposit(reservation: Shared): boolean {
+  return reservation.partySize > 1 && shareOf(reservation) > 0;
+}
+
+/** What each friend is asked for, or null when the host has not asked. */
+export function shareAsked(reservation: Shared): number | null {
+  return reservation.chipIn && canShareDeposit(reservation) ? shareOf(reservation) : null;
+}
