@@ -47,7 +47,7 @@ export function draftReservation(
     sharePaymentIds: [],
     depositHeldCents: 0,
     ordersCents: 0,
-    settlement: null,
+    settlements: [],
     chipIn: null,
     runningLate: null,
     arrivedCount: 0,

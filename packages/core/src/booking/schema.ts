@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { centsSchema, dateSchema, idSchema, instantSchema, text, venueIdSchema } from '../contract/fields';
+import { settlementSchema } from '../orders/schema';
 import { venueCardSchema } from '../venues/schema';
 
 export const noteSchema = text(300);
@@ -61,9 +62,7 @@ export const reservationSchema = z.object({
   depositHeldCents: centsSchema,
   /** Orders that count toward the minimum. */
   ordersCents: centsSchema,
-  settlement: z
-    .object({ method: z.enum(['cash', 'terminal']), amountCents: centsSchema, at: instantSchema })
-    .nullable(),
+  settlements: z.array(settlementSchema),
   /** Set once the host asks friends to chip in. The share is fixed when the first one is paid. */
   chipIn: z.object({ shareCents: centsSchema.nullable() }).nullable(),
   runningLate: z

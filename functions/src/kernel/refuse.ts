@@ -1,0 +1,23 @@
+import { reasons, type Reason } from '@banquette/core/contract';
+import { HttpsError, type FunctionsErrorCode } from 'firebase-functions/https';
+
+const CODES: Partial<Record<Reason, FunctionsErrorCode>> = {
+  'signed-out': 'unauthenticated',
+  'not-allowed': 'permission-denied',
+  'not-host': 'permission-denied',
+  'invalid-input': 'invalid-argument',
+  'not-found': 'not-found',
+  'rate-limited': 'resource-exhausted',
+  busy: 'aborted',
+};
+
+/** Ends a call with a named reason. Inside a transaction it also drops every write. */
+export function refuse(
+  reason: Reason,
+  details: { field?: string; message?: string; [fact: string]: unknown } = {},
+): never {
+  throw new HttpsError(CODES[reason] ?? 'failed-precondition', details.message ?? reasons[reason], {
+    ...details,
+    reason,
+  });
+}

@@ -1,0 +1,3 @@
+import type { Feature } from '../kernel/feature';
+
+export const nights = { calls: {} } satisfies Feature;
