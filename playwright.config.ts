@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+import { contextOptions, launchOptions } from './test/support/chromium';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  tsconfig: 'test/tsconfig.json',
+  // The dev clock is shared, so tests take turns.
+  workers: 1,
+  forbidOnly: !!process.env.CI,
+  reporter: 'list',
+  // The emulator starts a process for each function on its first call, which takes seconds.
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    ...contextOptions,
+    launchOptions: launchOptions(),
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+});

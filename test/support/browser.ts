@@ -1,0 +1,76 @@
+import path from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { ROOT } from '../../dev/run/settings';
+import { setClock, START } from './clock';
+import { limitWorkers } from './workers';
+
+export { expect };
+export { launchOptions, PHONE, TABLET } from './chromium';
+export { signIn } from './sign-in';
+
+interface Fixtures {
+  /** Uncaught errors from every page. Any that are left at the end fail the test. */
+  pageErrors: Error[];
+  /** Opens another device, with storage and a session of its own. */
+  newDevice: (options?: BrowserContextOptions) => Promise<Page>;
+  freshStart: void;
+}
+
+export const test = base.extend<Fixtures>({
+  freshStart: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, provide) => {
+      await limitWorkers();
+      await setClock(START);
+      await provide();
+    },
+    { auto: true },
+  ],
+  pageErrors: [
+    async ({ context }, provide) => {
+      const errors: Error[] = [];
+      context.on('weberror', (event) => errors.push(event.error()));
+      await provide(errors);
+      expect(
+        errors.map((error) => error.stack || error.message),
+        'Uncaught errors in the page',
+      ).toEqual([]);
+    },
+    { auto: true },
+  ],
+  newDevice: async ({ browser, pageErrors }, provide) => {
+    const contexts: BrowserContext[] = [];
+    await provide(async (options) => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      context.on('weberror', (event) => pageErrors.push(event.error()));
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
+
+/** Fails on anything that axe rates serious or critical. It tries again, since a fade lowers contrast. */
+export async function expectAccessible(page: Page) {
+  await expect(async () => {
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    const serious = violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
+    expect(serious).toEqual([]);
+  }).toPass({ timeout: 30_000 });
+}
+
+/** Saves `screenshots/<name>-<width>x<height>.png`. */
+export async function screenshot(page: Page, name: string) {
+  const size = page.viewportSize();
+  const file = path.join(ROOT, 'screenshots', `${name}-${size?.width}x${size?.height}.png`);
+  await page.screenshot({ path: file, animations: 'disabled' });
+}
