@@ -47,6 +47,7 @@ export default {
     plugin(({ addComponents }) =>
       addComponents({
         ...themed<TypeStyle, Record<string, string>>(typeScale, typeRule, '.type-'),
+        '.skeleton': { overflow: 'hidden', borderRadius: px(radii.tile), backgroundColor: colors.glass },
         '.card': {
           padding: px(16),
           borderRadius: px(radii.card),

@@ -97,3 +97,6 @@ export const sizes = {
 } as const;
 
 export const durations = { fast: 150, base: 250, slow: 400 } as const;
+
+/** Under the one primary control. */
+export const glow = { boxShadow: '0 6px 22px rgba(244, 74, 34, 0.28)' } as const;

@@ -1,0 +1,8 @@
+import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
+
+export const haptics = {
+  selection: (): void => void selectionAsync(),
+  success: (): void => void notificationAsync(NotificationFeedbackType.Success),
+  warning: (): void => void notificationAsync(NotificationFeedbackType.Warning),
+  error: (): void => void notificationAsync(NotificationFeedbackType.Error),
+};
