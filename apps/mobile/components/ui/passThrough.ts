@@ -1,4 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
-/** For a view that only places its children, and lets other touches by. A browser needs it from a style sheet. */
-export const { passThrough } = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } });
+const boxNone: ViewStyle = { pointerEvents: 'box-none' };
+const sheet = StyleSheet.create({ boxNone });
+
+/** For a view that places its children and lets other touches by. A browser needs it from a style sheet. */
+export const passThrough = sheet.boxNone;
