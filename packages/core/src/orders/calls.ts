@@ -18,10 +18,12 @@ export const adjustmentSchema = z.object({
 });
 
 const amountSchema = centsSchema.min(1, 'Enter an amount above zero.');
-export const tablePaymentSchema = z.object({
-  method: settlementSchema.shape.method,
-  amountCents: amountSchema,
-});
+export const tablePaymentSchema = z
+  .object({ method: settlementSchema.shape.method, amountCents: amountSchema, outstandingCents: z.int() })
+  .refine(({ amountCents, outstandingCents }) => amountCents <= Math.abs(outstandingCents), {
+    path: ['amountCents'],
+    error: 'That is more than is outstanding. Leave tips out.',
+  });
 export const depositRefundSchema = z.object({ amountCents: amountSchema, reason: reasonSchema });
 
 export const ordersCalls = {
@@ -47,7 +49,7 @@ export const ordersCalls = {
    */
   settleTab: {
     access: 'orders',
-    input: onTab.extend({ ...tablePaymentSchema.shape, outstandingCents: z.int() }),
+    input: tablePaymentSchema.safeExtend(onTab.shape),
     output: nothing,
   },
   undoSettlement: {
@@ -61,6 +63,7 @@ export const ordersCalls = {
 export const ordersReasons = {
   'not-seated': 'This party is not checked in, so it has no tab yet.',
   'item-unavailable': 'An item in this order is no longer available.',
+  'tab-too-large': 'That would take the tab past the largest amount that can be recorded.',
   'already-adjusted': 'Fewer of that item are left on the tab. Check it and try again.',
   'tab-changed': 'The tab has changed. Check the new amount, then record the payment.',
 } satisfies Reasons;

@@ -3,7 +3,6 @@ import { centsSchema, dateSchema, idSchema, instantSchema, venueIdSchema } from 
 
 export const MAX_QUANTITY = 99;
 export const MAX_ORDER_LINES = 100;
-export const MAX_ORDERS_A_TAB = 500;
 
 export const quantitySchema = z
   .int('Give the quantity as a whole number.')
@@ -28,9 +27,7 @@ export const orderSchema = z.object({
   venueId: venueIdSchema,
   date: dateSchema,
   /** With the name and price at the time, one line for each menu item. */
-  items: z.array(
-    z.object({ menuItemId: idSchema, name: z.string(), qty: quantitySchema, priceCents: centsSchema }),
-  ),
+  items: z.array(z.object({ menuItemId: idSchema, name: z.string(), qty: z.int(), priceCents: centsSchema })),
   adjustments: z.array(
     z.object({ id: idSchema, menuItemId: idSchema, kind: adjustmentKindSchema, qty: quantitySchema }),
   ),
