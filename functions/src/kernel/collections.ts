@@ -15,6 +15,13 @@ export function collection<T>(path: string): CollectionReference<T> {
   return getFirestore().collection(path) as CollectionReference<T>;
 }
 
+/** The documents that exist among `ids`, by id, in one round trip. */
+export async function readByIds<T>(from: CollectionReference<T>, ids: string[]): Promise<Map<string, T>> {
+  const refs = [...new Set(ids)].map((id) => getFirestore().doc(from.doc(id).path));
+  const snapshots = refs.length > 0 ? await getFirestore().getAll(...refs) : [];
+  return new Map(snapshots.filter((doc) => doc.exists).map((doc) => [doc.id, doc.data() as T]));
+}
+
 // The collections that several features share. One that a single feature uses is declared in its folder.
 export const users = (): CollectionReference<User> => collection('users');
 export const accountOf = (userId: string): DocumentReference<Account> =>

@@ -3,7 +3,7 @@ import { getFirestore, type CollectionReference, type Query } from 'firebase-adm
 import * as logger from 'firebase-functions/logger';
 import { collection } from './collections';
 import type { Context } from './context';
-import type { Fact } from './facts';
+import { LEFT_TO_THE_SWEEP, type Fact } from './facts';
 import { derivedId, randomId } from './ids';
 import { due, pagesOf, tryEach } from './pages';
 import type { Work } from './work';
@@ -32,8 +32,7 @@ export function recordEffects(work: Work): Effect[] {
     dueAt: 0,
   }));
   for (const effect of recorded) work.set(effects().doc(effect.id), effect);
-  // A recount reads a whole night, which no guest or door should wait for.
-  return recorded.filter(({ fact }) => fact.kind !== 'nightChanged');
+  return recorded.filter(({ fact }) => !LEFT_TO_THE_SWEEP.includes(fact.kind));
 }
 
 async function react(context: Context, fact: Fact): Promise<boolean> {

@@ -19,7 +19,11 @@ export interface Facts {
   refundPromised: { paymentId: string; refundId: string };
   refundSent: { paymentId: string; refundId: string };
   emailVerified: { userId: string };
-  accountDeleted: { userId: string };
+  accountDeleted: { userId: string; removeReviews: boolean };
+  rankingChanged: { city: string };
 }
 
 export type Fact = { [Kind in keyof Facts]: { kind: Kind } & Facts[Kind] }[keyof Facts];
+
+/** Recounts read a whole night or week, which no guest or door should wait for. They are left to the sweep. */
+export const LEFT_TO_THE_SWEEP: Fact['kind'][] = ['nightChanged', 'rankingChanged'];

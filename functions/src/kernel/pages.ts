@@ -41,6 +41,10 @@ export async function forEachDoc<T>(
   if (errors.length > 0) throw new Error(`${errors.length} documents failed.`, { cause: errors[0] });
 }
 
+export function deleteAll<T>(query: Query<T>): Promise<void> {
+  return forEachDoc(query, (doc) => doc.ref.delete());
+}
+
 /** What is due, oldest first. */
 export function due<T>(query: Query<T>, now: number): Query<T> {
   return query.where('dueAt', '<=', now).orderBy('dueAt');

@@ -9,7 +9,7 @@ import { eventsCalls, eventsReasons } from './events/calls';
 import { finderCalls, finderReasons } from './finder/calls';
 import { floorplanCalls, floorplanReasons } from './floorplan/calls';
 import { menuCalls, menuReasons } from './menu/calls';
-import { moderationCalls, moderationReasons } from './moderation/calls';
+import { moderationCalls } from './moderation/calls';
 import { nightsCalls, nightsReasons } from './nights/calls';
 import { notificationsCalls, notificationsReasons } from './notifications/calls';
 import { ordersCalls, ordersReasons } from './orders/calls';
@@ -17,7 +17,7 @@ import { partyCalls, partyReasons } from './party/calls';
 import { paymentsCalls, paymentsReasons } from './payments/calls';
 import { peopleCalls, peopleReasons } from './people/calls';
 import { photosCalls, photosReasons } from './photos/calls';
-import { socialCalls, socialReasons } from './social/calls';
+import { socialCalls } from './social/calls';
 import { staffCalls, staffReasons } from './staff/calls';
 import { ticketsCalls, ticketsReasons } from './tickets/calls';
 import { venuesCalls, venuesReasons } from './venues/calls';
@@ -62,7 +62,6 @@ export const reasons = {
   ...finderReasons,
   ...floorplanReasons,
   ...menuReasons,
-  ...moderationReasons,
   ...nightsReasons,
   ...notificationsReasons,
   ...ordersReasons,
@@ -70,7 +69,6 @@ export const reasons = {
   ...paymentsReasons,
   ...peopleReasons,
   ...photosReasons,
-  ...socialReasons,
   ...staffReasons,
   ...ticketsReasons,
   ...venuesReasons,

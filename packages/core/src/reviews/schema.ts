@@ -1,15 +1,25 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, venueIdSchema } from '../contract/fields';
+
+export const MAX_REVIEW_LENGTH = 1000;
+
+/** The part of a review that its author chooses. firestore.rules holds it to the same limits. */
+export const opinionSchema = z.object({
+  stars: z.int().min(1, 'Choose one to five stars.').max(5, 'Choose one to five stars.'),
+  text: z
+    .string()
+    .trim()
+    .refine((text) => text.length <= MAX_REVIEW_LENGTH, 'Use at most 1,000 characters.'),
+});
+export type Opinion = z.infer<typeof opinionSchema>;
 
 /** `reviews/{reservationId}` */
-export const reviewSchema = z.object({
-  id: idSchema,
-  venueId: venueIdSchema,
-  reservationId: idSchema,
+export interface Review extends Opinion {
+  id: string;
+  venueId: string;
+  reservationId: string;
   /** Null once the author's account is gone. */
-  userId: idSchema.nullable(),
-  stars: z.int().min(1).max(5),
-  text: z.string().max(1000),
-  createdAt: instantSchema,
-});
-export type Review = z.infer<typeof reviewSchema>;
+  userId: string | null;
+  /** Added by the server, since visitors cannot read profiles. */
+  authorName?: string | null;
+  createdAt: number;
+}

@@ -1,0 +1,50 @@
+import { contract } from '@banquette/core/contract';
+import { venueIdOf } from '@banquette/core/contract/fields';
+import { can, roleId } from '@banquette/core/staff/roles';
+import { getFirestore } from 'firebase-admin/firestore';
+import { onCall } from 'firebase-functions/https';
+import { accountOf, roles, users } from './collections';
+import { refuse } from './refuse';
+const NAMES_A_VENUE = ['venueId', 'reservationId', 'tableId', 'eventId', 'ticketId'];
+/** A role at one venue must not reach what belongs to another, so every id has to name the same one. */
+function venueOf(input) {
+  const named = Object.entries(input).filter(([key, id]) => NAMES_A_VENUE.includes(key) && id);
+  const [venueId, another] = new Set(named.map(([, id]) => venueIdOf(id)));
+  return venueId && !another ? venueId : refuse('not-allowed');
+}
+function parse(spec, data) {
+  const parsed = spec.input.safeParse(data ?? {});
+  if (parsed.success) return parsed.data;
+  const [issue] = parsed.error.issues;
+  return refuse('invalid-input', { field: issue?.path.join('.').slice(0, 200), message: issue?.message });
+}
+/** Checks the account and its rights, and fetches the handler's first reads, in one round trip. */
+async function admit(access, userId, input, firstReads) {
+  const refs = [users().doc(userId)];
+  if (access === 'platform-admin') refs.push(accountOf(userId));
+  else if (access !== 'signed-in') refs.push(roles().doc(roleId(venueOf(input), userId)));
+  const db = getFirestore();
+  const peeked = await db.getAll(...[...refs, ...firstReads].map((ref) => db.doc(ref.path)));
+  const [profile, rights] = peeked;
+  // A deleted account's token stays valid for up to an hour.
+  const user = profile?.data() ?? refuse('signed-out');
+  if (access === 'signed-in') return { userId, user, role: null, peeked };
+  const role = rights?.get('role') ?? null;
+  const allowed = access === 'platform-admin' ? rights?.get('isPlatformAdmin') === true : can(role, access);
+  return allowed ? { userId, user, role, peeked } : refuse('not-allowed');
+}
+/** Wraps a handler with what every call needs: parsed input and the access that the contract demands. */
+export function callable(name, feature, context) {
+  const spec = contract[name];
+  // The feature's own types tie these to `name`.
+  const handler = feature.calls?.[name];
+  const firstReads = feature.firstReads?.[name];
+  return onCall(feature.options?.[name] ?? {}, async ({ auth, data }) => {
+    const call = { ...context, now: context.services.clock.now(), userId: auth?.uid ?? null };
+    if (spec.access === 'anyone') return handler(parse(spec, data), call);
+    const userId = call.userId ?? refuse('signed-out');
+    const input = parse(spec, data);
+    const caller = await admit(spec.access, userId, input, firstReads?.(input, userId) ?? []);
+    return handler(input, { ...call, ...caller });
+  });
+}

@@ -1,0 +1,38 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { getFirestore, GrpcStatus } from 'firebase-admin/firestore';
+import { recordEffects, runEffects } from './effects';
+import { refuse } from './refuse';
+import { Work } from './work';
+/** How a commit says that a document read without a lock has changed. */
+const CHANGED = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND];
+const MAX_TRIES = 60;
+const LONGEST_PAUSE_MS = 500;
+/**
+ * Runs `body` in one transaction, then the reactions to the facts that it emitted. `body` may run several
+ * times, so it touches nothing but `work`: no provider is called from it.
+ */
+export async function transact(context, body) {
+  for (let tries = 0; tries < MAX_TRIES; tries++) {
+    let committing = false;
+    try {
+      const { result, effects } = await getFirestore().runTransaction(async (transaction) => {
+        committing = false;
+        const work = new Work(transaction, context.services.clock.now(), context.peeked?.splice(0) ?? []);
+        const result = await body(work);
+        const effects = recordEffects(work);
+        work.flush();
+        committing = true;
+        return { result, effects };
+      });
+      if (effects.length > 0) await runEffects(context, effects);
+      return result;
+    } catch (error) {
+      const { code } = error;
+      if (code === GrpcStatus.ABORTED) break;
+      if (!committing || !CHANGED.includes(code)) throw error;
+      // The first loss usually has its answer in the new value. Later ones spread out.
+      if (tries > 0) await sleep(Math.random() * Math.min(LONGEST_PAUSE_MS, 20 * 2 ** tries));
+    }
+  }
+  return refuse('busy');
+}
