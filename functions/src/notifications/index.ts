@@ -1,3 +1,9 @@
 import type { Feature } from '../kernel/feature';
+import { bookingNews } from './bookingNews';
+import { forgetInbox, markNotificationsRead } from './inbox';
+import { sendOut } from './notify';
 
-export const notifications = { calls: {} } satisfies Feature;
+export const notifications = {
+  calls: { markNotificationsRead },
+  reactions: { ...bookingNews, notified: sendOut, accountDeleted: ({ userId }) => forgetInbox(userId) },
+} satisfies Feature;

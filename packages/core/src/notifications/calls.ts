@@ -1,5 +1,15 @@
+import { z } from 'zod';
 import type { Calls, Reasons } from '../contract/define';
+import { idSchema, nothing } from '../contract/fields';
 
-export const notificationsCalls = {} satisfies Calls;
+export const UNREAD_PAGE = 100;
+
+export const notificationsCalls = {
+  markNotificationsRead: {
+    access: 'signed-in',
+    input: z.object({ notificationIds: z.array(idSchema).min(1).max(UNREAD_PAGE) }),
+    output: nothing,
+  },
+} satisfies Calls;
 
 export const notificationsReasons = {} satisfies Reasons;
