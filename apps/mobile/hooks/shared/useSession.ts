@@ -2,7 +2,7 @@ import { accountSchema, userSchema, type Account, type User } from '@banquette/c
 import type { AppError } from '@/lib/api/errors';
 import { accountDoc, userDoc } from '@/lib/api/people';
 import { useAccount } from '@/store/account';
-import { useLiveDoc } from './useLive';
+import { useLiveDoc, type Live } from './useLive';
 import { useDb } from './useServices';
 
 export interface Session {
@@ -20,10 +20,16 @@ export function useUserId(): string | null {
   return useAccount((account) => account.userId);
 }
 
+export function useOwnProfile(): Live<User | null> {
+  const db = useDb();
+  const userId = useUserId();
+  return useLiveDoc(userId ? userDoc(db, userId) : null, { copy: userSchema });
+}
+
 export function useSession(): Session {
   const db = useDb();
   const userId = useUserId();
-  const profile = useLiveDoc(userId ? userDoc(db, userId) : null, { copy: userSchema });
+  const profile = useOwnProfile();
   const account = useLiveDoc(userId ? accountDoc(db, userId) : null, { copy: accountSchema });
   return {
     userId,

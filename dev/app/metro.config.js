@@ -1,0 +1,1 @@
+module.exports = require('@banquette/mobile/create-metro-config')(__dirname);
