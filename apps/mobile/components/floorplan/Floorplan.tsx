@@ -47,13 +47,21 @@ export function Floorplan(props: FloorplanProps): ReactElement {
   const inFocus = tables.find((table) => table.id === (tabbedToId ?? selectedId));
 
   return (
-    <FloorViewport room={bounds} home={bounds} focus={inFocus ? scaleBox(inFocus, cellSize) : null} className={className}>
+    <FloorViewport room={bounds} focus={inFocus ? scaleBox(inFocus, cellSize) : null} className={className}>
       {({ draggedAt }) => (
         <>
           <ZonePanels panels={panels} />
           {landmarks.map((landmark, index) => (
-            <View key={index} className="pointer-events-none" style={frameStyle(scaleBox(landmark, cellSize))}>
-              <LandmarkShape kind={landmark.kind} width={landmark.w * cellSize} height={landmark.h * cellSize} />
+            <View
+              key={index}
+              className="pointer-events-none"
+              style={frameStyle(scaleBox(landmark, cellSize))}
+            >
+              <LandmarkShape
+                kind={landmark.kind}
+                width={landmark.w * cellSize}
+                height={landmark.h * cellSize}
+              />
             </View>
           ))}
           {ordered.map((table) => {

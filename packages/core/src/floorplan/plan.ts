@@ -9,7 +9,7 @@ export function overlapping<Item extends Box>(items: Item[]): Item[] {
 
 /** Staff say names aloud, so "vip 1" and "VIP 1" are the same name. */
 export function repeatedNames<Named extends { name: string }>(tables: Named[]): Named[] {
-  const names = tables.map((table) => fold(table.name).trim());
+  const names = tables.map((table) => fold(table.name));
   return tables.filter((_, index) => names.some((name, at) => at !== index && name === names[index]));
 }
 

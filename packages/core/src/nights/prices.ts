@@ -27,12 +27,14 @@ export function ownPrice(table: Table, when: When): Price | undefined {
 
 /** The price that applies without one of its own. */
 export function usualPrice(table: Table, when: When): Price {
-  if (typeof when === 'number') return { minSpendCents: table.minSpendCents, depositCents: table.depositCents };
+  if (typeof when === 'number')
+    return { minSpendCents: table.minSpendCents, depositCents: table.depositCents };
   return priceOn({ ...table, datePrices: {} }, when);
 }
 
 export function withOwnPrice(table: Table, when: When, price: Price | undefined, today: string): Table {
-  if (typeof when === 'string') return { ...table, datePrices: withDate(table.datePrices, when, price, today) };
+  if (typeof when === 'string')
+    return { ...table, datePrices: withDate(table.datePrices, when, price, today) };
   const { [when]: _replaced, ...others } = table.weekdayPrices;
   return { ...table, weekdayPrices: price ? { ...others, [when]: price } : others };
 }

@@ -31,7 +31,10 @@ export function overlapsNeighbours(schedule: Schedule, date: string): boolean {
 }
 
 /** Whether a booking cannot stand once its night has these hours, or is closed. */
-export function isShutOut({ status, arriveAt }: Pick<Reservation, 'status' | 'arriveAt'>, night: Night | null): boolean {
+export function isShutOut(
+  { status, arriveAt }: Pick<Reservation, 'status' | 'arriveAt'>,
+  night: Night | null,
+): boolean {
   if (!night) return true;
   return status !== 'checked_in' && (arriveAt < night.opensAt || arriveAt >= night.closesAt);
 }

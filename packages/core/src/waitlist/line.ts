@@ -7,7 +7,11 @@ export function entryId(venueId: string, date: string, userId: string): string {
 }
 
 export function fits(wish: Wish, table: Table, date: string): boolean {
-  return table.active && wish.partySize <= table.capacity && priceOn(table, date).minSpendCents <= wish.ceilingCents;
+  return (
+    table.active &&
+    wish.partySize <= table.capacity &&
+    priceOn(table, date).minSpendCents <= wish.ceilingCents
+  );
 }
 
 /** Counted from 1. Null for someone who is not in the line. */

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { partySizeSchema } from '../booking/calls';
-import { centsSchema, dateSchema, idSchema, instantSchema, timeSchema, venueIdSchema } from '../contract/fields';
+import {
+  centsSchema,
+  dateSchema,
+  idSchema,
+  instantSchema,
+  timeSchema,
+  venueIdSchema,
+} from '../contract/fields';
 import { venueCardSchema } from '../venues/schema';
 
 export const MAX_IN_LINE = 200;

@@ -20,13 +20,20 @@ const OUTLINES: Record<Landmark['kind'], string> = {
 
 const WIDTH_OF_A_LETTER = 9;
 
-export const LandmarkShape = memo(function LandmarkShape({ kind, width, height }: LandmarkShapeProps): ReactElement {
+export const LandmarkShape = memo(function LandmarkShape({
+  kind,
+  width,
+  height,
+}: LandmarkShapeProps): ReactElement {
   const glowId = useId();
   const name = LANDMARK_NAMES[kind];
   const sideways = height > width && width < (name.length + 1) * WIDTH_OF_A_LETTER;
 
   return (
-    <View className={`pointer-events-none items-center justify-center ${OUTLINES[kind]}`} style={{ width, height }}>
+    <View
+      className={`pointer-events-none items-center justify-center ${OUTLINES[kind]}`}
+      style={{ width, height }}
+    >
       {kind === 'dance-floor' && (
         <Svg style={StyleSheet.absoluteFill} width="100%" height="100%">
           <Defs>

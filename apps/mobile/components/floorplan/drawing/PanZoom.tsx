@@ -2,7 +2,12 @@ import { grow, type Box } from '@banquette/core/floorplan/geometry';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { IconButton } from '@/components/ui/IconButton';
 import { durations } from '@/lib/design/tokens';
@@ -18,8 +23,8 @@ export interface Lens {
 
 export interface PanZoomProps {
   stage: Stage;
-  /** The part of the room that fills the window until the person zooms or pans. */
-  home: Box;
+  /** The furnished part of a room that has space to spare. Such a room opens on it, and can always be panned. */
+  home?: Box;
   /** A part to keep in view. */
   focus: Box | null;
   children: (lens: Lens) => ReactNode;
@@ -32,52 +37,53 @@ const SMALL_SCALE = 0.75;
 const TINY_SCALE = 0.6;
 
 export function PanZoom({ stage, home, focus, children }: PanZoomProps): ReactElement {
-  const start = framing(home, stage);
+  const start = framing(home ?? stage.room, stage);
   const camera = useSharedValue(start);
   const draggedAt = useSharedValue(0);
   const [lens] = useState({ camera, draggedAt });
-  const [roaming, setRoaming] = useState(false);
+  const [zoomedIn, setZoomedIn] = useState(false);
+  const roaming = zoomedIn || home !== undefined;
   const surface = useRef<View>(null);
-  const closeUp = focus !== null && start.scale < TINY_SCALE;
 
+  // Set by what zooms, and not by watching the camera, which also moves when the window changes size.
+  const noteZoom = (scale: number): void => setZoomedIn(scale > start.scale + 0.01);
   const glideTo = (next: Camera): void => camera.set(withTiming({ ...next }, { duration: durations.base }));
 
   const settle = useEffectEvent(() => {
     const rest = roaming ? keepInRoom(camera.get(), stage) : start;
     if (!focus) return glideTo(rest);
-    const from = closeUp ? camera.get() : rest;
     const centre = {
-      x: (focus.x + focus.w / 2) * from.scale + from.x,
-      y: (focus.y + focus.h / 2) * from.scale + from.y,
+      x: (focus.x + focus.w / 2) * rest.scale + rest.x,
+      y: (focus.y + focus.h / 2) * rest.scale + rest.y,
     };
-    const near = from.scale < TINY_SCALE ? zoomAbout(from, centre, READABLE_SCALE / from.scale, stage) : from;
+    const tooSmall = rest.scale < TINY_SCALE && !home;
+    const near = tooSmall ? zoomAbout(rest, centre, READABLE_SCALE / rest.scale, stage) : rest;
+    noteZoom(near.scale);
     glideTo(revealing(near, grow(focus, FOCUS_MARGIN), stage));
   });
-  const scene = JSON.stringify([stage, home, focus]);
+  const scene = JSON.stringify([stage, focus]);
   useEffect(() => settle(), [scene]);
 
   useWheel(surface, (point, factor) => {
     camera.set(zoomAbout(camera.get(), point, factor, stage));
-    setRoaming(true);
+    noteZoom(camera.get().scale);
   });
 
   // A room that is all in view leaves drags to the page around it.
-  const canPan = roaming || closeUp || home !== stage.room;
   const pan = Gesture.Pan()
-    .enabled(canPan)
+    .enabled(roaming)
     .minDistance(8)
     .averageTouches(true)
-    .onStart(() => scheduleOnRN(setRoaming, true))
     .onChange(({ changeX, changeY }) => {
       const { x, y, scale } = camera.get();
       camera.set(keepInRoom({ x: x + changeX, y: y + changeY, scale }, stage));
     })
     .onEnd(() => draggedAt.set(Date.now()));
   const pinch = Gesture.Pinch()
-    .onStart(() => scheduleOnRN(setRoaming, true))
     .onChange(({ focalX, focalY, scaleChange }) => {
       camera.set(zoomAbout(camera.get(), { x: focalX, y: focalY }, scaleChange, stage));
-    });
+    })
+    .onEnd(() => scheduleOnRN(noteZoom, camera.get().scale));
 
   const transform = useAnimatedStyle(() => {
     const { x, y, scale } = camera.get();
@@ -86,17 +92,21 @@ export function PanZoom({ stage, home, focus, children }: PanZoomProps): ReactEl
 
   const toggleZoom = (): void => {
     const middle = { x: stage.width / 2, y: stage.height / 2 };
-    glideTo(roaming ? start : zoomAbout(camera.get(), middle, 1.1 / camera.get().scale, stage));
-    setRoaming(!roaming);
+    const next = roaming ? start : zoomAbout(start, middle, 1 / start.scale, stage);
+    noteZoom(next.scale);
+    glideTo(next);
   };
 
   const { room } = stage;
   return (
     <>
-      <GestureDetector gesture={Gesture.Simultaneous(pan, pinch)} touchAction={canPan ? 'none' : 'pan-y'}>
+      <GestureDetector gesture={Gesture.Simultaneous(pan, pinch)} touchAction={roaming ? 'none' : 'pan-y'}>
         <View ref={surface} collapsable={false} style={StyleSheet.absoluteFill}>
           <Animated.View
-            style={[{ width: room.x + room.w, height: room.y + room.h, transformOrigin: 'top left' }, transform]}
+            style={[
+              { width: room.x + room.w, height: room.y + room.h, transformOrigin: 'top left' },
+              transform,
+            ]}
           >
             {children(lens)}
           </Animated.View>

@@ -36,7 +36,9 @@ export const TableShape = memo(function TableShape(props: TableShapeProps): Reac
   const corner = round ? side / 2 : Math.min(16, side * 0.28);
   const outline = { width, height, rx: round ? width / 2 : corner, ry: round ? height / 2 : corner };
   const canvas = { x: -SEAT_ROOM, y: -SEAT_ROOM, w: width + 2 * SEAT_ROOM, h: height + 2 * SEAT_ROOM };
-  const seats = seatsOf(shape, width, height, capacity).map(({ x, y }) => `M${x.toFixed(1)} ${y.toFixed(1)}h.01`);
+  const seats = seatsOf(shape, width, height, capacity).map(
+    ({ x, y }) => `M${x.toFixed(1)} ${y.toFixed(1)}h.01`,
+  );
   const growth = Math.min(1.25, side / USUAL_SIDE);
   const room = width - (round ? 8 : 7);
   const lines = [
@@ -59,7 +61,12 @@ export const TableShape = memo(function TableShape(props: TableShapeProps): Reac
           <>
             <Defs>
               <Pattern id={hatchId} width={HATCH} height={HATCH} patternUnits="userSpaceOnUse">
-                <Path d="M-1 1l2-2M0 8l8-8M7 9l2-2" stroke={colors.ink} strokeOpacity={0.1} strokeWidth={1.4} />
+                <Path
+                  d="M-1 1l2-2M0 8l8-8M7 9l2-2"
+                  stroke={colors.ink}
+                  strokeOpacity={0.1}
+                  strokeWidth={1.4}
+                />
               </Pattern>
             </Defs>
             <Rect {...outline} fill={`url(#${hatchId})`} />

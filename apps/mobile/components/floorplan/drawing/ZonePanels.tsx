@@ -11,9 +11,15 @@ export function ZonePanels({ panels }: { panels: ZonePanel[] }): ReactElement {
   return (
     <>
       {panels.map((panel, index) => (
-        <View key={index} className="pointer-events-none rounded-[18px] bg-white/[0.03] px-3.5" style={frameStyle(panel)}>
+        <View
+          key={index}
+          className="pointer-events-none rounded-[18px] bg-white/[0.03] px-3.5"
+          style={frameStyle(panel)}
+        >
           {panel.headroom >= ROOM_FOR_NAME && (
-            <FloorLabel style={{ marginTop: Math.min(10, panel.headroom - ROOM_FOR_NAME) }}>{panel.zone}</FloorLabel>
+            <FloorLabel style={{ marginTop: Math.min(10, panel.headroom - ROOM_FOR_NAME) }}>
+              {panel.zone}
+            </FloorLabel>
           )}
         </View>
       ))}
