@@ -1,3 +1,4 @@
 import type { Feature } from '../kernel/feature';
+import { saveFloorplan } from './saveFloorplan';
 
-export const floorplan = { calls: {} } satisfies Feature;
+export const floorplan = { calls: { saveFloorplan } } satisfies Feature;

@@ -4,12 +4,11 @@ import { dateSchema, idSchema, nothing, venueIdSchema } from '../contract/fields
 import { refundConsentSchema } from '../floorplan/calls';
 import { MAX_TABLES, priceSchema } from '../floorplan/schema';
 import { venueSchema } from '../venues/schema';
+import { MAX_SPECIAL_NIGHTS } from './special';
 
-export const MAX_SPECIAL_NIGHTS = 120;
-
-/** By table id. A table that is left out has its usual price. */
+/** By table id. Null returns a table to its usual price, and one that is left out stays as it is. */
 const pricesSchema = z
-  .record(idSchema, priceSchema)
+  .record(idSchema, priceSchema.nullable())
   .refine((prices) => Object.keys(prices).length <= MAX_TABLES, `Price at most ${MAX_TABLES} tables.`);
 
 export const specialNightSchema = venueSchema.shape.specialNights.valueType;

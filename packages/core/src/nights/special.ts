@@ -2,6 +2,8 @@ import type { Reservation } from '../booking/schema';
 import { addDays } from '../shared/dates';
 import { nightOf, type Night, type Schedule } from './night';
 
+export const MAX_SPECIAL_NIGHTS = 120;
+
 /** A week, so that last weekend still opens on Tonight with the hours that it had. */
 const DAYS_KEPT = 7;
 

@@ -1,9 +1,26 @@
 import { priceOn } from '../booking/terms';
 import type { Table } from '../floorplan/schema';
+import { arrivalOptions, dateProblem, nightOf, type DateProblem, type Night } from '../nights/night';
+import type { Venue } from '../venues/schema';
 import type { Line, Wish } from './schema';
 
+export function lineId(venueId: string, date: string): string {
+  return `${venueId}_${date}`;
+}
+
 export function entryId(venueId: string, date: string, userId: string): string {
-  return `${venueId}_${date}_${userId}`;
+  return `${lineId(venueId, date)}_${userId}`;
+}
+
+/** The night, for as long as a table on it could still be held. After that, why not. */
+export function nightToWaitFor(
+  venue: Venue,
+  date: string,
+  now: number,
+): Night | DateProblem | 'venue-unavailable' {
+  if (venue.status !== 'published') return 'venue-unavailable';
+  const night = arrivalOptions(venue, date, now).length > 0 ? nightOf(venue, date) : null;
+  return dateProblem(venue, date, now) ?? night ?? 'date-past';
 }
 
 export function fits(wish: Wish, table: Table, date: string): boolean {

@@ -37,7 +37,7 @@ export const waitlistEntrySchema = wishSchema.extend({
 export type WaitlistEntry = z.infer<typeof waitlistEntrySchema>;
 
 /**
- * `venues/{venueId}/lines/{date}`: who wants what, in order, with nothing about a person. It is one document
+ * `lines/{venueId}_{date}`: who wants what, in order, with nothing about a person. It is one document
  * so that a hold can check it in a single read, and so that guests can watch their place.
  */
 export const lineSchema = z.object({
