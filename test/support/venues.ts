@@ -103,7 +103,13 @@ export async function aVenue({ tables: wanted = 1, ...options }: VenueOptions = 
 /** A new person with a role at the venue. */
 export async function aMember(venue: { id: string }, role: Role, options: PersonOptions = {}) {
   const person = await aPerson({ displayName: 'Sam Okafor', ...options });
-  const membership: VenueRole = { venueId: venue.id, userId: person.uid, role, createdAt: START };
+  const membership: VenueRole = {
+    venueId: venue.id,
+    userId: person.uid,
+    role,
+    invitationId: null,
+    createdAt: START,
+  };
   await adminDb.doc(`roles/${roleId(venue.id, person.uid)}`).set(venueRoleSchema.parse(membership));
   return person;
 }

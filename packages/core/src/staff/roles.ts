@@ -1,6 +1,8 @@
 export const ROLES = ['staff', 'manager', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
 
+export const ROLE_NAMES: Record<Role, string> = { staff: 'Staff member', manager: 'Manager', admin: 'Admin' };
+
 /** The lowest role that holds each permission. The menu, the route guards and the server all read this. */
 export const LOWEST_ROLE = {
   tonight: 'staff',
