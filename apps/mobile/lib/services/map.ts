@@ -1,15 +1,7 @@
+import type { MapArea, Position } from '@banquette/core/discover/geo';
 import type { ComponentType } from 'react';
 
-export interface Position {
-  lat: number;
-  lng: number;
-}
-
-/** What a map shows: its centre, and the degrees from edge to edge. */
-export interface MapArea extends Position {
-  latSpan: number;
-  lngSpan: number;
-}
+export type { MapArea, Position };
 
 export interface MapPin extends Position {
   id: string;
