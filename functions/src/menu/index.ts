@@ -1,3 +1,7 @@
 import type { Feature } from '../kernel/feature';
+import { deleteMenuCategory, reorderMenu, saveMenuCategory } from './categories';
+import { deleteMenuItem, saveMenuItem } from './items';
 
-export const menu = { calls: {} } satisfies Feature;
+export const menu = {
+  calls: { saveMenuItem, deleteMenuItem, saveMenuCategory, deleteMenuCategory, reorderMenu },
+} satisfies Feature;

@@ -25,7 +25,15 @@ export const eventSchema = z.object({
   flyerUrl: photoUrlSchema.nullable(),
   /** Null sells no tickets; zero gives them away. */
   ticketPriceCents: centsSchema.nullable(),
-  ticketCap: z.int().min(1).max(100_000).nullable(),
+  /** Null sets no limit. */
+  ticketCap: z
+    .int('Give the cap as a whole number.')
+    .min(1, 'The cap is at least 1.')
+    .max(100_000, 'The cap is at most 100,000.')
+    .nullable(),
+  /** Every ticket is paid for. Lists read this; the stock has the live figure. */
+  soldOut: z.boolean(),
+  /** True for at most one event of a venue. */
   featured: z.boolean(),
 
   // Copied from the venue: a query can neither filter on another document nor prove a rule about it.

@@ -1,11 +1,16 @@
 import { z } from 'zod';
 import { centsSchema, idSchema, requiredText, venueIdSchema } from '../contract/fields';
 
+export const MAX_MENU_ITEMS = 500;
+export const MAX_MENU_CATEGORIES = 40;
+
+export const categorySchema = requiredText(40, 'Name the category.');
+
 /** `venues/{venueId}/menuItems/{id}` */
 export const menuItemSchema = z.object({
   id: idSchema,
   venueId: venueIdSchema,
-  category: requiredText(40, 'Name the category.'),
+  category: categorySchema,
   name: requiredText(60, 'Name the item.'),
   priceCents: centsSchema,
   available: z.boolean(),
