@@ -1,5 +1,6 @@
 import { refundDeadline } from '../booking/refund';
 import type { Reservation } from '../booking/schema';
+import { statusAt } from '../booking/states';
 import { arrivalOptions, type ArrivalOption } from '../nights/night';
 import { wallClockOf } from '../shared/zones';
 
@@ -21,8 +22,16 @@ export function lateChoices(reservation: Reservation, now: number): ArrivalOptio
   return arrivalChoices(reservation, now).filter(({ at }) => at > reservation.arriveAt);
 }
 
-export function canChangeArrival({ opensAt }: Pick<Reservation, 'opensAt'>, now: number): boolean {
-  return now < opensAt;
+/** The later arrival that waits for the venue's answer, if there is one. */
+export function pendingLateTime(reservation: Reservation, now: number): number | null {
+  const { runningLate } = reservation;
+  return runningLate?.state === 'asked' && statusAt(reservation, now) === 'confirmed'
+    ? runningLate.arriveAt
+    : null;
+}
+
+export function canChangeArrival({ status, opensAt }: Reservation, now: number): boolean {
+  return status === 'confirmed' && now < opensAt;
 }
 
 /** The deadline follows the arrival time, but one that has passed never comes back. */
@@ -35,7 +44,7 @@ export function refundUntilAfterMove(
   return now > refundUntil ? Math.min(moved, refundUntil) : moved;
 }
 
-/** The party cannot be smaller than the people already on it. */
-export function smallestParty({ partyIds }: Pick<Reservation, 'partyIds'>): number {
-  return Math.max(1, partyIds.length);
+/** The party cannot be smaller than the people who have joined it or come in. */
+export function smallestParty({ partyIds, arrivedCount }: Reservation): number {
+  return Math.max(partyIds.length, arrivedCount);
 }

@@ -15,6 +15,17 @@ export const INVITE_STATES = [
 ] as const;
 export type InviteState = (typeof INVITE_STATES)[number];
 
+type InviteRefusal = 'table-full' | 'invite-cancelled' | 'invite-past' | 'invite-revoked' | 'guest-removed';
+
+/** Why a link in each state cannot be joined. */
+export const INVITE_REFUSALS: Partial<Record<InviteState, InviteRefusal>> = {
+  full: 'table-full',
+  cancelled: 'invite-cancelled',
+  past: 'invite-past',
+  revoked: 'invite-revoked',
+  removed: 'guest-removed',
+};
+
 const LINKS_REMEMBERED = 20;
 
 export const NO_INVITE: Invite = { token: null, tokens: [], removedIds: [] };
@@ -33,6 +44,10 @@ export function cleanToken(pasted: string): string {
 /** Friends can join and leave from confirmation until the night ends. */
 export function isPartyOpen(reservation: Reservation, now: number): boolean {
   return ['confirmed', 'checked_in'].includes(statusAt(reservation, now)) && now < reservation.closesAt;
+}
+
+export function friendIdsOf({ partyIds, hostId }: Reservation): string[] {
+  return partyIds.filter((id) => id !== hostId);
 }
 
 interface LinkHolder {

@@ -1,4 +1,5 @@
 import type { Reservation } from '../booking/schema';
+import type { Guest } from './schema';
 
 type Shared = Pick<Reservation, 'chipIn' | 'depositHeldCents' | 'partySize'>;
 
@@ -14,4 +15,10 @@ export function canShareDeposit(reservation: Shared): boolean {
 /** What each friend is asked for, or null when the host has not asked. */
 export function shareAsked(reservation: Shared): number | null {
   return reservation.chipIn && canShareDeposit(reservation) ? shareOf(reservation) : null;
+}
+
+/** What a friend has yet to pay, or null when they owe nothing. */
+export function shareOwedBy(reservation: Reservation, guest: Guest | undefined): number | null {
+  const owes = guest?.rsvp === 'joined' && guest.paidCents === 0;
+  return owes && reservation.hostId && reservation.status !== 'cancelled' ? shareAsked(reservation) : null;
 }
