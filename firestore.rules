@@ -183,11 +183,15 @@ service cloud.firestore {
       allow get: if isStaff(venueId);
 
       match /{part}/{id} {
-        allow read: if part in ['tables', 'slots', 'menuItems'] && seesVenue(venueId);
+        allow read: if part in ['tables', 'slots', 'menuItems', 'summaries'] && seesVenue(venueId);
         allow read: if part == 'nightTotals' && isManager(venueId);
         allow read: if part == 'audit' && isAdmin(venueId);
         allow read: if part == 'private' && (isAdmin(venueId) || isPlatformAdmin());
       }
+    }
+
+    match /directory/{cellId} {
+      allow read: if true;
     }
 
     match /roles/{roleId} {
@@ -205,6 +209,15 @@ service cloud.firestore {
       match /{part}/{id} {
         allow read: if part in ['guests', 'orders'] && seesBooking(reservation(reservationId));
       }
+    }
+
+    match /waitlist/{entryId} {
+      allow read: if isSelf(resource.data.userId) || isStaff(resource.data.venueId);
+    }
+
+    // A line names nobody, so a guest can count their place in it.
+    match /lines/{lineId} {
+      allow get: if signedIn() && seesVenue(lineId.split('_')[0]);
     }
 
     match /passes/{passId} {

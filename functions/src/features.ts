@@ -2,6 +2,7 @@ import { admin } from './admin';
 import { analytics } from './analytics';
 import { auth } from './auth';
 import { booking } from './booking';
+import { discover } from './discover';
 import { door } from './door';
 import { events } from './events';
 import { finder } from './finder';
@@ -34,6 +35,7 @@ export const features = [
   admin,
   analytics,
   auth,
+  discover,
   door,
   events,
   finder,

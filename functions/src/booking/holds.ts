@@ -29,7 +29,9 @@ export async function placeHold(
 ): Promise<Reservation> {
   const ref = lastHolds().doc(request.hostId);
   const [last] = await work.peek(ref);
-  const rate = countUse(last?.rate, HOLD_RATE, work.now) ?? refuse('rate-limited');
+  // An offer from the waitlist is not the guest's doing, and refusing it would stall the line.
+  const excused = request.source === 'waitlist' ? last?.rate : undefined;
+  const rate = excused ?? countUse(last?.rate, HOLD_RATE, work.now) ?? refuse('rate-limited');
 
   const before = last && (await work.get(reservations().doc(last.id)));
   if (before?.status === 'held') await markCancelled(work, before, { cause: 'released' });

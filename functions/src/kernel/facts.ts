@@ -19,7 +19,7 @@ export interface Facts {
   refundPromised: { paymentId: string; refundId: string };
   refundSent: { paymentId: string; refundId: string };
   emailVerified: { userId: string };
-  accountDeleted: { userId: string; removeReviews: boolean };
+  accountDeleted: { userId: string; removeReviews: boolean; deletedAt: number };
   rankingChanged: { city: string };
 }
 

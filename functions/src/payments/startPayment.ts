@@ -1,4 +1,5 @@
 import type { ParsedInput } from '@banquette/core/contract';
+import { cameTooLate } from '@banquette/core/payments/refunds';
 import type { Payment } from '@banquette/core/payments/schema';
 import { payments, reservations } from '../kernel/collections';
 import type { Handler } from '../kernel/feature';
@@ -24,8 +25,13 @@ export const startPayment: Handler<'startPayment'> = (input, call) =>
   transact(call, async (work) => {
     const { userId } = call;
     const { reservationId = null, ticketId = null } = input;
-    const ref = payments().doc(derivedId(userId, reservationId, ticketId));
-    const [before] = await work.getAll(ref, ...(reservationId ? [reservations().doc(reservationId)] : []));
+    let ref = payments().doc(derivedId(userId, reservationId, ticketId));
+    let [before] = await work.getAll(ref, ...(reservationId ? [reservations().doc(reservationId)] : []));
+    // A share that was sent back bought nothing, so the friend pays afresh.
+    while (before?.purpose === 'share' && cameTooLate(before)) {
+      ref = payments().doc(derivedId(before.id));
+      before = await work.get(ref);
+    }
     // Money has moved, or may have: `confirmPayment` finds out, even when the hold has ended since.
     if (before && (before.paidAt !== null || before.providerRef)) {
       return { paymentId: ref.id, amountCents: before.amountCents };
