@@ -9,6 +9,7 @@ import type { Payable } from '../kernel/context';
 import { refuse } from '../kernel/refuse';
 import type { Work } from '../kernel/work';
 import { promiseRefund } from '../payments/refunds';
+import { announcePaid } from './notices';
 import { countSold, stockRef } from './stock';
 
 /** A ticket, for its holder alone. */
@@ -43,7 +44,7 @@ export const ticketsPayable: Payable = async (work, ticketId, userId) => {
       work.update(ref, { ...copiedFromEvent(event), status: 'paid', holdExpiresAt: null });
       await countSold(work, withoutHold(stock, ticketId, work.now), ticket.qty);
       work.emit({ kind: 'nightChanged', venueId, date: event.date });
-      work.emit({ kind: 'ticketsPaid', ticketId });
+      await announcePaid(work, await work.need(ref));
     },
   };
 };

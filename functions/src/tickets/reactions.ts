@@ -10,6 +10,7 @@ import { transact } from '../kernel/transact';
 import type { Work } from '../kernel/work';
 import { lastTicketHolds } from './holdTickets';
 import { refund, release } from './lifecycle';
+import { announceCalledOff, announceNewTime } from './notices';
 import { withdraw } from './transfer';
 
 const STANDING: Ticket['status'][] = ['held', 'paid', 'used'];
@@ -18,7 +19,7 @@ async function copyEvent(work: Work, ticket: Ticket, event: VenueEvent): Promise
   const { id, venueId, paymentId } = ticket;
   work.update(tickets().doc(id), copiedFromEvent(event));
   if (ticket.status === 'paid' && ticket.event.startsAt !== event.startsAt) {
-    work.emit({ kind: 'ticketsRescheduled', ticketId: id, at: work.now });
+    await announceNewTime(work, { ...ticket, ...copiedFromEvent(event) });
   }
   if (ticket.date === event.date) return;
   // The money moves to the new night with the event.
@@ -31,7 +32,7 @@ async function copyEvent(work: Work, ticket: Ticket, event: VenueEvent): Promise
 async function callOff(work: Work, ticket: Ticket): Promise<void> {
   if (ticket.status === 'held') return release(work, ticket);
   await refund(work, ticket, 'called-off');
-  work.emit({ kind: 'ticketsCalledOff', ticketId: ticket.id });
+  await announceCalledOff(work, ticket);
 }
 
 /** Gives every ticket its event's new details, or its money back when the event is gone. */

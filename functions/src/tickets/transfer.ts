@@ -10,6 +10,7 @@ import { refuse } from '../kernel/refuse';
 import { transact } from '../kernel/transact';
 import type { Work } from '../kernel/work';
 import { heldBy } from './lifecycle';
+import { announceClaimed } from './notices';
 
 const REFUSALS = {
   claimed: 'transfer-claimed',
@@ -87,7 +88,6 @@ export const claimTransfer: Handler<'claimTransfer'> = ({ transferToken }, call)
       transferred: true,
     });
     work.update(transfers().doc(transfer.token), { status: 'claimed' });
-    if (ticket.userId)
-      work.emit({ kind: 'ticketClaimed', ticketId: id, senderId: ticket.userId, at: work.now });
+    await announceClaimed(work, ticket, call.user);
     return { ticketId: id };
   });

@@ -1,5 +1,5 @@
 import type { Reservation } from '../booking/schema';
-import { statusAt } from '../booking/states';
+import { isLive, statusAt } from '../booking/states';
 
 export function partyName({ hostName, source }: Pick<Reservation, 'hostName' | 'source'>): string {
   return hostName || (source === 'walk-in' ? 'Walk-in' : 'Guest');
@@ -11,7 +11,7 @@ export function isStaffEntered({ source }: Pick<Reservation, 'source'>): boolean
 }
 
 export function canChangeTable(reservation: Reservation, now: number): boolean {
-  return ['confirmed', 'checked_in'].includes(statusAt(reservation, now)) && now < reservation.closesAt;
+  return isLive(statusAt(reservation, now)) && now < reservation.closesAt;
 }
 
 /** A no-show forfeits the deposit, so nobody is marked as one before they are due. */
