@@ -10,15 +10,10 @@ import type { Context } from '../kernel/context';
 import { randomId } from '../kernel/ids';
 import { transact } from '../kernel/transact';
 import type { Work } from '../kernel/work';
+import { notify } from '../notifications/notify';
 import { entries, lineRef, type NightKey } from './collections';
 import { freeAmong } from './freeTables';
-
-declare module '../kernel/facts' {
-  interface Facts {
-    /** A table is being held for a guest who was in line. */
-    waitlistOffered: { reservationId: string };
-  }
-}
+import { offerNotice } from './offerNotice';
 
 /** Entries change only together with their line, so writing the line proves that these were current. */
 async function guestsIn({ venueId, date, places }: Line): Promise<WaitlistEntry[]> {
@@ -77,7 +72,7 @@ export function serveLine(context: Context, key: NightKey): Promise<string[]> {
         arriveAt: nearestArrival(arrivals, guest.arriveTime)?.at ?? night.opensAt,
       });
       work.delete(entries().doc(guest.id));
-      work.emit({ kind: 'waitlistOffered', reservationId: hold.id });
+      await notify(work, [guest.userId], offerNotice(hold));
     }
 
     const places = line.places.filter(({ claim }) => !deals.some(({ guest }) => guest.claim === claim));
