@@ -19,3 +19,6 @@ export const demoLogins = {
     label: 'Platform admin',
   },
 } as const satisfies Record<string, DemoLogin>;
+
+/** The admin of every other venue. */
+export const demoOwner = { userId: 'demo-owner', name: 'Celeste Marsh', email: 'owner@example.com' };
