@@ -4,6 +4,7 @@ import type { CallName } from '@banquette/core/contract';
 import { initializeApp } from 'firebase-admin/app';
 import { createAccount } from '../../functions/src/auth/accounts';
 import { createContext } from '../../functions/src/createFunctions';
+import { accountOf } from '../../functions/src/kernel/collections';
 import type { Context } from '../../functions/src/kernel/context';
 import { transact } from '../../functions/src/kernel/transact';
 import { standIns } from '../functions/src/services';
@@ -41,6 +42,7 @@ function seedLogins(context: Context, logins: Omit<DemoLogin, 'label'>[]): Promi
         { kind: 'email', value: email },
       );
     }
+    work.update(accountOf(demoLogins.platformAdmin.userId), { isPlatformAdmin: true });
   });
 }
 
