@@ -17,6 +17,18 @@ const percentSchema = z
   .min(0, 'A rate cannot be negative.')
   .max(100, 'Use at most 100%.');
 
+function wholeUpTo(max: number, unit: string): z.ZodInt {
+  const message = `Enter a whole number from 0 to ${max} ${unit}.`;
+  return z.int(message).min(0, message).max(max, message);
+}
+
+function degrees(max: number, name: string): z.ZodNumber {
+  const message = `A ${name} is between -${max} and ${max}.`;
+  return z.number(message).min(-max, message).max(max, message);
+}
+
+export const MAX_PHOTOS = 10;
+
 /** `venues/{id}` */
 export const venueSchema = z.object({
   id: venueIdSchema,
@@ -24,26 +36,26 @@ export const venueSchema = z.object({
   description: text(2000),
   address: requiredText(200, 'Enter the address.'),
   area: text(60),
-  lat: z.number().min(-90).max(90),
-  lng: z.number().min(-180).max(180),
+  lat: degrees(90, 'latitude'),
+  lng: degrees(180, 'longitude'),
   /** A slug of the bundled city list, which also gives the time zone and the currency. */
   city: z.string(),
   timeZone: z.string(),
   currency: z.string(),
   genres: z.array(requiredText(30, 'Enter a genre.')).max(8, 'Choose at most 8 genres.'),
-  photos: z.array(photoUrlSchema).max(10, 'Use at most 10 photos.'),
+  photos: z.array(photoUrlSchema).max(MAX_PHOTOS, `Use at most ${MAX_PHOTOS} photos.`),
   /** `day` is 0 for Sunday. */
   hours: z.array(openingSchema.extend({ day: z.int().min(0).max(6) })).max(7),
   /** By date. Null hours close the venue that night. */
   specialNights: z.record(z.string(), z.object({ name: text(60), hours: openingSchema.nullable() })),
   dressCode: text(200),
-  minimumAge: z.int().min(0).max(99),
+  minimumAge: wholeUpTo(99, 'years'),
   contact: text(120),
   status: z.enum(['draft', 'pending', 'published', 'suspended', 'closed']),
-  /** Why a platform admin sent it back or suspended it. */
+  /** Why it was sent back, suspended or closed. */
   statusReason: z.string().nullable(),
-  bookingWindowDays: z.int().min(0).max(365),
-  cancelHours: z.int().min(0).max(720),
+  bookingWindowDays: wholeUpTo(365, 'days'),
+  cancelHours: wholeUpTo(720, 'hours'),
   servicePercent: percentSchema,
   taxPercent: percentSchema,
   ratingAvg: z.number(),

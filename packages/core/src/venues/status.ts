@@ -21,3 +21,11 @@ const MOVES: Record<VenueStatus, VenueStatus[]> = {
 export function canBecome(from: VenueStatus, to: VenueStatus): boolean {
   return MOVES[from].includes(to);
 }
+
+/** What a venue still needs before it can go to review, in words. Null when it is ready. */
+export function stillNeeded({ hours, tableCount }: Pick<Venue, 'hours' | 'tableCount'>): string | null {
+  const missing = [hours.length === 0 && 'opening hours', tableCount === 0 && 'at least one table'].filter(
+    Boolean,
+  );
+  return missing.length > 0 ? `The venue still needs ${missing.join(' and ')}.` : null;
+}
