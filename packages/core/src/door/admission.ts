@@ -57,7 +57,7 @@ export function ticketAdmission(ticket: Ticket): Admission {
   return {
     bearer: {
       kind: 'ticket',
-      name: ticket.holderName,
+      name: ticket.holderName || 'Guest',
       place: event.title,
       date,
       size: qty,
