@@ -1,0 +1,24 @@
+import type { Reservation } from '@banquette/core/booking/schema';
+import type { Ticket } from '@banquette/core/tickets/schema';
+import type { TicketHeading } from './TicketFrame';
+import { nightAndTime } from './wording';
+
+export function tableHeading({
+  venue,
+  date,
+  arriveAt,
+}: Pick<Reservation, 'venue' | 'date' | 'arriveAt'>): TicketHeading {
+  return {
+    photoUrl: venue.photoUrl,
+    eyebrow: nightAndTime(date, arriveAt, venue.timeZone),
+    title: venue.name,
+  };
+}
+
+export function eventHeading({ event, venue, date }: Ticket): TicketHeading {
+  return {
+    photoUrl: event.flyerUrl ?? venue.photoUrl,
+    eyebrow: nightAndTime(date, event.startsAt, venue.timeZone),
+    title: event.title,
+  };
+}

@@ -1,0 +1,9 @@
+import { guestSchema, type Guest } from '@banquette/core/party/schema';
+import { useLiveQuery, type Live } from '@/hooks/shared/useLive';
+import { useDb } from '@/hooks/shared/useServices';
+import { guestsOf } from '@/lib/api/party';
+
+/** The friends on a booking, without its host. */
+export function useGuests(reservationId: string): Live<Guest[]> {
+  return useLiveQuery(['guests', reservationId], guestsOf(useDb(), reservationId), { copy: guestSchema });
+}

@@ -1,0 +1,6 @@
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  contents: string;
+  encoding: 'utf8' | 'base64';
+}
