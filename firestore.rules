@@ -183,7 +183,7 @@ service cloud.firestore {
       allow get: if isStaff(venueId);
 
       match /{part}/{id} {
-        allow read: if part in ['tables', 'slots', 'menuItems', 'summaries'] && seesVenue(venueId);
+        allow read: if part in ['tables', 'slots', 'menuItems', 'summaries', 'ticketStock'] && seesVenue(venueId);
         allow read: if part == 'nightTotals' && isManager(venueId);
         allow read: if part == 'audit' && isAdmin(venueId);
         allow read: if part == 'private' && (isAdmin(venueId) || isPlatformAdmin());

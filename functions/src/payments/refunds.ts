@@ -1,4 +1,4 @@
-import { outOfPocketCents } from '@banquette/core/payments/refunds';
+import { outOfPocketCents, withRefunds } from '@banquette/core/payments/refunds';
 import type { Refund } from '@banquette/core/payments/schema';
 import { payments } from '../kernel/collections';
 import type { Context } from '../kernel/context';
@@ -22,7 +22,7 @@ export async function promiseRefund(
 
   const id = String(payment.refunds.length + 1);
   const refund: Refund = { id, amountCents, cause, status: 'pending', attempt: 0, createdAt: work.now };
-  work.update(ref, { refunds: [...payment.refunds, refund] });
+  work.update(ref, withRefunds(payment, [...payment.refunds, refund]));
   work.emit({ kind: 'refundPromised', paymentId, refundId: id });
 }
 
@@ -49,15 +49,9 @@ export async function sendRefund(
       if (refund?.status !== 'pending' || refund.attempt !== asked.attempt) return;
       const answered: Refund =
         status === 'failed' ? { ...refund, attempt: refund.attempt + 1 } : { ...refund, status };
-      work.update(ref, { refunds: payment.refunds.map((each) => (each === refund ? answered : each)) });
-      if (status === 'failed') return;
-
-      const refundedCents = payment.refundedCents + refund.amountCents;
-      work.update(ref, {
-        refundedCents,
-        status: refundedCents === payment.amountCents ? 'refunded' : 'succeeded',
-      });
-      work.emit({ kind: 'refundSent', paymentId, refundId });
+      const refunds = payment.refunds.map((each) => (each === refund ? answered : each));
+      work.update(ref, withRefunds(payment, refunds));
+      if (status === 'succeeded') work.emit({ kind: 'refundSent', paymentId, refundId });
     });
   }
   if (status !== 'succeeded')

@@ -53,6 +53,7 @@ export const startPayment: Handler<'startPayment'> = (input, call) =>
       attempt: before?.attempt ?? 0,
       refunds: [],
       refundedCents: 0,
+      refundingCents: 0,
       dueAt: null,
       paidAt: free ? work.now : null,
       createdAt: before?.createdAt ?? work.now,

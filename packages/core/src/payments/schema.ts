@@ -36,6 +36,8 @@ export const paymentSchema = z.object({
   refunds: z.array(refundSchema),
   /** The sum of the refunds that have succeeded. */
   refundedCents: centsSchema,
+  /** The sum of those that are still pending. */
+  refundingCents: centsSchema,
   /** Set while the provider may know an outcome that we do not. The sweep finds its work by this. */
   dueAt: instantSchema.nullable(),
   paidAt: instantSchema.nullable(),

@@ -23,3 +23,10 @@ export interface Review extends Opinion {
   authorName?: string | null;
   createdAt: number;
 }
+
+export function canReview(
+  { status, hostId }: { status: string; hostId: string | null },
+  userId: string | null,
+): boolean {
+  return status === 'completed' && hostId !== null && hostId === userId;
+}
