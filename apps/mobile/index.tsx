@@ -4,6 +4,7 @@ import Constants from 'expo-constants';
 import { NotSetUp } from '@/components/root/NotSetUp';
 import { startCrashReports } from '@/lib/services/crash-reports';
 import { connectFirebase } from '@/lib/services/firebase';
+import { googleMap } from '@/lib/services/google-map';
 import type { Services } from '@/lib/services/services';
 import { readSettings, type Settings } from '@/lib/settings';
 import { App } from './App';
@@ -18,7 +19,7 @@ function createServices(settings: Settings): Services {
     }),
     crashReports: dsn ? startCrashReports(dsn) : null,
     linkOrigin: linkDomain ? `https://${linkDomain}` : null,
-    map: null,
+    map: googleMap(settings),
     // No vendor is chosen for these two. Their adapters are handed in here.
     push: null,
     paymentSheet: null,

@@ -1,28 +1,44 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
-import { signInWithCustomToken } from 'firebase/auth';
+import Constants from 'expo-constants';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '@/App';
+import { serverNow } from '@/lib/clock';
+import { colors } from '@/lib/design/tokens';
+import { googleMap } from '@/lib/services/google-map';
 import type { Services } from '@/lib/services/services';
-import { setAccount } from '@/store/account';
+import { usePanelShown } from './browser-tests';
 import { emulators } from './emulators';
+import { browserMap } from './map/browser-map';
+import { callShowingCodes } from './panel/actions';
+import { DevPanel } from './panel/DevPanel';
+import { testPaymentSheet } from './payments/test-payment-sheet';
+import { TestPaymentSheet } from './payments/TestPaymentSheet';
+import { createLocalPush } from './push/local-push';
+
+const push = createLocalPush();
+setInterval(() => push.deliverDue(serverNow()), 1000);
 
 const services: Services = {
-  firebase: emulators,
-  push: null,
+  firebase: { ...emulators, call: callShowingCodes },
+  push,
   crashReports: null,
-  map: null,
-  paymentSheet: null,
+  map: Platform.OS === 'web' ? browserMap : googleMap(Constants.expoConfig?.extra?.settings),
+  paymentSheet: testPaymentSheet,
   linkOrigin: null,
 };
 
-// The browser tests' way in.
-Object.assign(globalThis, {
-  banquetteDev: {
-    signIn: async (token: string): Promise<void> => {
-      const { user } = await signInWithCustomToken(emulators.auth, token);
-      setAccount(user.uid);
-    },
-  },
-});
+function DevApp(): ReactNode {
+  const panelShown = usePanelShown();
+  return (
+    <SafeAreaProvider style={{ backgroundColor: colors.page }}>
+      <App services={services} />
+      <TestPaymentSheet />
+      {panelShown && <DevPanel push={push} />}
+    </SafeAreaProvider>
+  );
+}
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(DevApp);

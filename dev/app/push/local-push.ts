@@ -1,8 +1,14 @@
-import type { PushMessage, PushService, ReceivedPush, ScheduledPush } from '@/lib/services/push';
+import type {
+  PushMessage,
+  PushService,
+  ReceivedPush,
+  ScheduledPush,
+  WithdrawnPush,
+} from '@/lib/services/push';
 
 export interface LocalPush extends PushService {
   /** Everything that `schedule` was asked, in order. */
-  calls: ScheduledPush[];
+  calls: (ScheduledPush | WithdrawnPush)[];
   pending(): ScheduledPush[];
   /** Delivers what is due at `now`, as the phone would. */
   deliverDue(now: number): void;
@@ -12,8 +18,8 @@ export interface LocalPush extends PushService {
 
 /** A push service that lives in memory and delivers on demand. */
 export function createLocalPush(permission: 'granted' | 'denied' = 'granted'): LocalPush {
-  const calls: ScheduledPush[] = [];
-  const pending = new Map<string, ScheduledPush & { deliverAt: number }>();
+  const calls: LocalPush['calls'] = [];
+  const pending = new Map<string, ScheduledPush>();
   const handlers = new Set<(message: ReceivedPush) => void>();
 
   function fire({ title, body, path }: PushMessage, opened: boolean): void {
@@ -28,10 +34,9 @@ export function createLocalPush(permission: 'granted' | 'denied' = 'granted'): L
       return () => void handlers.delete(handler);
     },
     schedule: async (notification) => {
-      const { id, deliverAt } = notification;
       calls.push(notification);
-      if (deliverAt === null || permission === 'denied') pending.delete(id);
-      else pending.set(id, { ...notification, deliverAt });
+      if (notification.deliverAt === null || permission === 'denied') pending.delete(notification.id);
+      else pending.set(notification.id, notification);
     },
     pending: () => [...pending.values()],
     deliverDue: (now) =>

@@ -8,8 +8,14 @@ export interface PushMessage {
 export interface ScheduledPush extends PushMessage {
   /** Scheduling an id again replaces what was pending under it. */
   id: string;
-  /** Epoch milliseconds. `null` withdraws the notification. */
-  deliverAt: number | null;
+  /** Epoch milliseconds. */
+  deliverAt: number;
+}
+
+/** Scheduling this takes back what is pending under the id. */
+export interface WithdrawnPush {
+  id: string;
+  deliverAt: null;
 }
 
 export interface ReceivedPush extends PushMessage {
@@ -22,5 +28,5 @@ export interface PushService {
   register(): Promise<'granted' | 'denied'>;
   /** Returns the function that removes the handler. */
   onMessage(handler: (message: ReceivedPush) => void): () => void;
-  schedule(notification: ScheduledPush): Promise<void>;
+  schedule(notification: ScheduledPush | WithdrawnPush): Promise<void>;
 }

@@ -1,0 +1,4 @@
+/** react-native-maps has no browser build. */
+export function googleMap(): null {
+  return null;
+}
