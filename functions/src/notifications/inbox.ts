@@ -2,7 +2,7 @@ import type { Notification, NotificationSettings } from '@banquette/core/notific
 import { getFirestore, type CollectionReference, type DocumentReference } from 'firebase-admin/firestore';
 import { collection } from '../kernel/collections';
 import type { Handler } from '../kernel/feature';
-import { forEachDoc } from '../kernel/pages';
+import { deleteAll } from '../kernel/pages';
 import { transact } from '../kernel/transact';
 
 export const inboxOf = (userId: string): CollectionReference<Notification> =>
@@ -23,9 +23,5 @@ export const markNotificationsRead: Handler<'markNotificationsRead'> = ({ notifi
 /** Removes a person's inbox and settings, and whatever names them in other inboxes. */
 export async function forgetInbox(userId: string): Promise<void> {
   const naming = getFirestore().collectionGroup('notifications').where('aboutUserId', '==', userId);
-  await Promise.all([
-    settingsOf(userId).delete(),
-    forEachDoc(inboxOf(userId), (doc) => doc.ref.delete()),
-    forEachDoc(naming, (doc) => doc.ref.delete()),
-  ]);
+  await Promise.all([settingsOf(userId).delete(), deleteAll(inboxOf(userId)), deleteAll(naming)]);
 }

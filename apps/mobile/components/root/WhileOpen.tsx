@@ -1,11 +1,15 @@
+import type { ReactNode } from 'react';
+import { PushLink } from '@/components/notifications/PushLink';
 import { useSignOutWhenDeleted } from '@/hooks/auth/useSignOut';
 import { useWelcome } from '@/hooks/auth/useWelcome';
 import { useClockSync } from '@/hooks/shared/useNow';
+import { useServices } from '@/hooks/shared/useServices';
 
 /** Work that goes on whichever screen is showing. It draws nothing, so its updates re-render nothing else. */
-export function WhileOpen(): null {
+export function WhileOpen(): ReactNode {
+  const { push } = useServices();
   useClockSync();
   useWelcome();
   useSignOutWhenDeleted();
-  return null;
+  return push && <PushLink push={push} />;
 }

@@ -1,6 +1,14 @@
+import type { Payment } from '@banquette/core/payments/schema';
 import type { Account, User } from '@banquette/core/people/schema';
-import type { DocumentReference, Firestore } from 'firebase/firestore';
-import { docOf } from './refs';
+import {
+  orderBy,
+  query,
+  where,
+  type DocumentReference,
+  type Firestore,
+  type Query,
+} from 'firebase/firestore';
+import { collectionOf, docOf } from './refs';
 
 export function userDoc(db: Firestore, userId: string): DocumentReference<User> {
   return docOf(db, `users/${userId}`);
@@ -8,4 +16,16 @@ export function userDoc(db: Firestore, userId: string): DocumentReference<User> 
 
 export function accountDoc(db: Firestore, userId: string): DocumentReference<Account> {
   return docOf(db, `users/${userId}/private/account`);
+}
+
+/** Payments in which money moved, newest first. */
+export function paymentsBy(db: Firestore, userId: string): Query<Payment> {
+  return query(
+    collectionOf<Payment>(db, 'payments'),
+    where('userId', '==', userId),
+    where('paidAt', '>', 0),
+    where('amountCents', '>', 0),
+    orderBy('paidAt', 'desc'),
+    orderBy('amountCents', 'desc'),
+  );
 }

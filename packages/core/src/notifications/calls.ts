@@ -2,7 +2,8 @@ import { z } from 'zod';
 import type { Calls, Reasons } from '../contract/define';
 import { idSchema, nothing } from '../contract/fields';
 
-export const UNREAD_PAGE = 100;
+/** The bell counts no further than this, and the inbox marks this many at a time. */
+export const UNREAD_PAGE = 10;
 
 export const notificationsCalls = {
   markNotificationsRead: {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { citySlugSchema } from '../auth/schema';
 import { idSchema, instantSchema, photoUrlSchema, requiredText } from '../contract/fields';
 
 export const displayNameSchema = requiredText(60, 'Enter your name.');
@@ -14,6 +15,11 @@ export const userSchema = z.object({
   createdAt: instantSchema,
 });
 export type User = z.infer<typeof userSchema>;
+
+/** The fields that their owner writes. */
+export type ProfileChanges = Partial<Pick<User, 'displayName' | 'photoUrl' | 'homeCity' | 'privacy'>>;
+
+export const nameAndCitySchema = z.object({ displayName: displayNameSchema, homeCity: citySlugSchema });
 
 /** `users/{uid}/private/account` */
 export const accountSchema = z.object({

@@ -1,13 +1,10 @@
 import { z } from 'zod';
-import { citySlugSchema } from '../auth/schema';
 import { CITIES, DEFAULT_CITY } from '../shared/cities';
-import { displayNameSchema } from './schema';
+import { nameAndCitySchema } from './schema';
 
 export const MINIMUM_AGE = 18;
 
-export const signUpSchema = z.object({
-  displayName: displayNameSchema,
-  homeCity: citySlugSchema,
+export const signUpSchema = nameAndCitySchema.extend({
   agreed: z.boolean().refine(Boolean, 'Tick the box to create your account.'),
 });
 export type SignUp = z.infer<typeof signUpSchema>;
