@@ -1,3 +1,4 @@
+import { currentDate, nightOf, type Schedule } from '../nights/night';
 import { addDays, datesBetween, daysBetween } from '../shared/dates';
 import { formatDate } from '../shared/format';
 import type { Range } from './schema';
@@ -10,6 +11,13 @@ export function nightsIn({ from, to }: Range): number {
 
 export function rangeEnding(to: string, nights: number): Range {
   return { from: addDays(to, 1 - nights), to };
+}
+
+/** The night that opened last, looking back a week: the one that a manager reads next morning. */
+export function latestNight(schedule: Schedule, now: number): string {
+  const today = currentDate(schedule, now);
+  const hasOpened = (date: string): boolean => (nightOf(schedule, date)?.opensAt ?? Infinity) <= now;
+  return datesBetween(addDays(today, -7), today).filter(hasOpened).pop() ?? today;
 }
 
 export function shiftBack({ from, to }: Range, nights: number): Range {
