@@ -8,7 +8,9 @@ import { accountOf } from '../../functions/src/kernel/collections';
 import type { Context } from '../../functions/src/kernel/context';
 import { transact } from '../../functions/src/kernel/transact';
 import { standIns } from '../functions/src/services';
+import { seedHistory } from './history';
 import { demoLogins, demoOwner, type DemoLogin } from './logins';
+import { regulars } from './regulars';
 import { seedVenues } from './venues';
 
 const MAIN_PATH: (CallName | 'photo')[] = [
@@ -47,8 +49,9 @@ function seedLogins(context: Context, logins: Omit<DemoLogin, 'label'>[]): Promi
 }
 
 async function seedDemo(context: Context): Promise<void> {
-  await seedLogins(context, [...Object.values(demoLogins), demoOwner]);
-  await seedVenues(context);
+  await seedLogins(context, [...Object.values(demoLogins), demoOwner, ...regulars]);
+  const venues = await seedVenues(context);
+  await seedHistory(context, venues);
 }
 
 async function main(): Promise<void> {
