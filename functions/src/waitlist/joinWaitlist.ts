@@ -1,6 +1,7 @@
+import { nightOnSale } from '@banquette/core/nights/on-sale';
 import { HOUR } from '@banquette/core/shared/dates';
 import { cardOf } from '@banquette/core/venues/schema';
-import { entryId, fits, nightToWaitFor, placeOf } from '@banquette/core/waitlist/line';
+import { entryId, fits, placeOf } from '@banquette/core/waitlist/line';
 import { MAX_IN_LINE, MAX_LINES_PER_GUEST } from '@banquette/core/waitlist/schema';
 import { readFloor } from '../floorplan/floor';
 import type { Handler } from '../kernel/feature';
@@ -18,7 +19,7 @@ export const joinWaitlist: Handler<'joinWaitlist'> = ({ venueId, date, arriveTim
     const { userId } = call;
     await limitRate(work, 'joinWaitlist', userId, JOIN_RATE);
     const { venue, floor } = await readFloor(work, venueId);
-    const night = nightToWaitFor(venue, date, work.now);
+    const night = nightOnSale(venue, date, work.now);
     if (typeof night === 'string') refuse(night);
 
     const fitting = floor.filter((table) => fits(wish, table, date));

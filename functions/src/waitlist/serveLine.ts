@@ -1,7 +1,8 @@
 import { isLiveHold } from '@banquette/core/booking/states';
 import { nearestArrival } from '@banquette/core/floorplan/habits';
 import { arrivalOptions } from '@banquette/core/nights/night';
-import { dealTables, fits, nightToWaitFor } from '@banquette/core/waitlist/line';
+import { nightOnSale } from '@banquette/core/nights/on-sale';
+import { dealTables, fits } from '@banquette/core/waitlist/line';
 import { MAX_IN_LINE, type Line, type WaitlistEntry } from '@banquette/core/waitlist/schema';
 import { lastHolds, placeHold } from '../booking/holds';
 import { readFloor } from '../floorplan/floor';
@@ -41,7 +42,7 @@ export function serveLine(context: Context, key: NightKey): Promise<string[]> {
     if (!line) return [];
     const [{ venue, floor }, guests] = await Promise.all([readFloor(work, venueId), guestsIn(line)]);
 
-    const night = nightToWaitFor(venue, date, work.now);
+    const night = nightOnSale(venue, date, work.now);
     if (typeof night === 'string') {
       for (const { id } of guests) work.delete(entries().doc(id));
       work.delete(lineRef(key));

@@ -1,4 +1,5 @@
 import type { Reservation, Slot } from '@banquette/core/booking/schema';
+import { LIVE_STATUSES } from '@banquette/core/booking/states';
 import { MAX_TABLES, type Table } from '@banquette/core/floorplan/schema';
 import { limit, orderBy, query, where, type Firestore, type Query } from 'firebase/firestore';
 import { collectionOf } from './refs';
@@ -26,5 +27,21 @@ export function bookingHistoryOf(db: Firestore, userId: string): Query<Reservati
     where('hostId', '==', userId),
     orderBy('confirmedAt', 'desc'),
     limit(BOOKINGS_THAT_MAKE_A_HABIT),
+  );
+}
+
+export function ownTablesOn(
+  db: Firestore,
+  userId: string,
+  venueId: string,
+  date: string,
+): Query<Reservation> {
+  return query(
+    collectionOf<Reservation>(db, 'reservations'),
+    where('partyIds', 'array-contains', userId),
+    where('venueId', '==', venueId),
+    where('date', '==', date),
+    where('status', 'in', LIVE_STATUSES),
+    limit(MAX_TABLES),
   );
 }

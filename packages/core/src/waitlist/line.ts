@@ -1,7 +1,7 @@
 import { priceOn } from '../booking/terms';
 import type { Table } from '../floorplan/schema';
-import { arrivalOptions, dateProblem, nightOf, type DateProblem, type Night } from '../nights/night';
-import type { Venue } from '../venues/schema';
+import { formatCount } from '../shared/format';
+import { formatMoney } from '../shared/money';
 import type { Line, Wish } from './schema';
 
 export function lineId(venueId: string, date: string): string {
@@ -10,17 +10,6 @@ export function lineId(venueId: string, date: string): string {
 
 export function entryId(venueId: string, date: string, userId: string): string {
   return `${lineId(venueId, date)}_${userId}`;
-}
-
-/** The night, for as long as a table on it could still be held. After that, why not. */
-export function nightToWaitFor(
-  venue: Venue,
-  date: string,
-  now: number,
-): Night | DateProblem | 'venue-unavailable' {
-  if (venue.status !== 'published') return 'venue-unavailable';
-  const night = arrivalOptions(venue, date, now).length > 0 ? nightOf(venue, date) : null;
-  return dateProblem(venue, date, now) ?? night ?? 'date-past';
 }
 
 export function fits(wish: Wish, table: Table, date: string): boolean {
@@ -53,4 +42,14 @@ export function dealTables<Guest extends Wish>(
     const index = left.findIndex((table) => fits(guest, table, date));
     return index < 0 ? [] : left.splice(index, 1).map((table) => ({ guest, table }));
   });
+}
+
+/** "6 guests · Up to $1,200" */
+export function formatWish({ partySize, ceilingCents }: Wish, currency: string): string {
+  return `${formatCount(partySize, 'guest')} · Up to ${formatMoney(ceilingCents, currency)}`;
+}
+
+export function formatPlace(place: number | null): string {
+  if (place === null) return 'On the waitlist';
+  return place === 1 ? 'First in line' : `Number ${place} in line`;
 }

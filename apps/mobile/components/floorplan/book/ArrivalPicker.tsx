@@ -1,0 +1,48 @@
+import { formatClock, formatDate } from '@banquette/core/shared/format';
+import { useState, type ReactElement } from 'react';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { Sheet } from '@/components/ui/Sheet';
+import type { BookingFloor } from '@/hooks/floorplan/useBookingFloor';
+import { haptics } from '@/lib/design/haptics';
+
+export function ArrivalPicker({ floor }: { floor: BookingFloor }): ReactElement | null {
+  const { date, arrivals, arrival, choose } = floor;
+  const [open, setOpen] = useState(false);
+  if (!arrival) return null;
+
+  function pick(time: string): void {
+    haptics.selection();
+    setOpen(false);
+    choose({ time });
+  }
+
+  return (
+    <>
+      <Chip
+        icon="time-outline"
+        label={`Arrive ${formatClock(arrival.time)}`}
+        className="px-3"
+        onPress={() => setOpen(true)}
+      />
+      <Sheet
+        open={open}
+        onClose={() => setOpen(false)}
+        eyebrow={`${formatDate(date, 'weekday')} night`}
+        title="When will you arrive?"
+      >
+        <ChipRow wrap>
+          {arrivals.map(({ time }) => (
+            <Chip
+              key={time}
+              label={formatClock(time)}
+              selected={time === arrival.time}
+              className="min-w-[31%] px-2"
+              onPress={() => pick(time)}
+            />
+          ))}
+        </ChipRow>
+      </Sheet>
+    </>
+  );
+}
