@@ -38,7 +38,7 @@ export function NightChips({ dates, value, max, onChange }: NightChipsProps): Re
             accessibilityLabel={formatDate(date, 'long')}
             selected={date === value}
             onPress={() => onChange(date)}
-            className="max-w-40 flex-1 px-0"
+            className="max-w-40 flex-1 !px-0"
           />
         ))}
       </View>

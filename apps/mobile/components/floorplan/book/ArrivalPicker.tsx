@@ -22,7 +22,7 @@ export function ArrivalPicker({ floor }: { floor: BookingFloor }): ReactElement 
       <Chip
         icon="time-outline"
         label={`Arrive ${formatClock(arrival.time)}`}
-        className="px-3"
+        className="!px-3"
         onPress={() => setOpen(true)}
       />
       <Sheet
@@ -37,7 +37,7 @@ export function ArrivalPicker({ floor }: { floor: BookingFloor }): ReactElement 
               key={time}
               label={formatClock(time)}
               selected={time === arrival.time}
-              className="min-w-[31%] px-2"
+              className="min-w-[31%] !px-2"
               onPress={() => pick(time)}
             />
           ))}
