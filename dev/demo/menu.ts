@@ -1,6 +1,10 @@
 import type { MenuItem } from '@banquette/core/menu/schema';
 import { fold } from '@banquette/core/shared/text';
+import { menuItems, venues } from '../../functions/src/kernel/collections';
+import type { Context } from '../../functions/src/kernel/context';
+import { transact } from '../../functions/src/kernel/transact';
 import { seededRandom } from './random';
+import type { DemoVenue } from './venues';
 
 /** Invented labels, in whole dollars at a venue of middling prices. */
 const CARD: Record<string, Record<string, number>> = {
@@ -25,9 +29,6 @@ const CARD: Record<string, Record<string, number>> = {
 };
 const RUN_OUT = 'Clos Verrin Vintage';
 
-/** For the venue's `menuCategories`. */
-export const MENU_CATEGORIES = Object.keys(CARD);
-
 /** The documents of `venues/{venueId}/menuItems`. The same venue always gets the same prices. */
 export function menuOf(venueId: string): MenuItem[] {
   const markup = seededRandom(`menu-${venueId}`).pick([0.85, 1, 1, 1.15]);
@@ -45,4 +46,14 @@ export function menuOf(venueId: string): MenuItem[] {
       };
     }),
   );
+}
+
+export function seedMenus(context: Context, demoVenues: DemoVenue[]): Promise<void> {
+  return transact(context, async (work) => {
+    await work.peek(...demoVenues.map(({ venue }) => venues().doc(venue.id)));
+    for (const { venue } of demoVenues) {
+      work.update(venues().doc(venue.id), { menuCategories: Object.keys(CARD) });
+      for (const item of menuOf(venue.id)) work.set(menuItems(venue.id).doc(item.id), item);
+    }
+  });
 }

@@ -7,6 +7,7 @@ import { formatTime } from '@banquette/core/shared/format';
 import { formatMoney } from '@banquette/core/shared/money';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { RefundDepositButton } from '@/components/orders/RefundDepositButton';
 import { Banner } from '@/components/ui/Banner';
 import { Facts } from '@/components/ui/Facts';
 import { Tag } from '@/components/ui/Tag';
@@ -60,6 +61,7 @@ export function BookingDetails({ booking, now, onCheckIn, onClose }: BookingDeta
         onCheckIn={onCheckIn}
       />
       <BookingActions booking={booking} now={now} onLeave={onClose} />
+      <RefundDepositButton reservation={booking} />
     </>
   );
 }

@@ -21,7 +21,10 @@ export const eventSchema = z.object({
   endsAt: instantSchema,
   /** The night that it belongs to. */
   date: dateSchema,
-  lineup: z.array(requiredText(60, 'Enter a name.')).max(20, 'List at most 20 acts.'),
+  lineup: z
+    .array(text(60))
+    .overwrite((acts) => acts.filter(Boolean))
+    .max(20, 'List at most 20 acts.'),
   flyerUrl: photoUrlSchema.nullable(),
   /** Null sells no tickets; zero gives them away. */
   ticketPriceCents: centsSchema.nullable(),
