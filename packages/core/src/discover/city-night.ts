@@ -11,3 +11,9 @@ export function nightName(date: string, tonight: string): string {
   if (date === tonight) return 'Tonight';
   return date === addDays(tonight, 1) ? 'Tomorrow' : formatDate(date);
 }
+
+/** For the end of a sentence: "tonight", "on Sat 16 Jan". */
+export function nightPhrase(date: string, tonight: string): string {
+  const name = nightName(date, tonight);
+  return name === formatDate(date) ? `on ${name}` : name.toLowerCase();
+}

@@ -9,6 +9,8 @@ export interface Filters {
   area: string | null;
 }
 
+const MAX_SPELLINGS = 10;
+
 export const NO_FILTERS: Filters = { text: '', date: null, genre: null, area: null };
 
 export function hasFilters(filters: Filters): boolean {
@@ -60,4 +62,9 @@ export function mostUsed(names: string[]): string[] {
     .sort(([a, aUses], [b, bUses]) => bUses - aUses || a.localeCompare(b))
     .map(([name]) => name)
     .filter((name) => !seen.has(fold(name)) && seen.add(fold(name)));
+}
+
+/** Every way in which `names` spell one name, for a query that can only match exactly. */
+export function spellingsOf(name: string, names: string[]): string[] {
+  return [...new Set([name, ...names])].filter((each) => fold(each) === fold(name)).slice(0, MAX_SPELLINGS);
 }

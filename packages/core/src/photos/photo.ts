@@ -9,7 +9,7 @@ export type PhotoSize = (typeof PHOTO_SIZES)[number];
 
 /** The longest side of what is stored, in pixels. */
 export const PHOTO_EDGES: Record<PhotoKind, Record<PhotoSize, number>> = {
-  picture: { full: 1600, thumb: 480 },
+  picture: { full: 1600, thumb: 720 },
   portrait: { full: 640, thumb: 192 },
 };
 

@@ -1,0 +1,77 @@
+import { findCity } from '@banquette/core/shared/cities';
+import type { Venue } from '@banquette/core/venues/schema';
+import { lazy, Suspense, useState, type ComponentType, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { cx } from '@/components/ui/cx';
+import { passThrough } from '@/components/ui/passThrough';
+import { Photo } from '@/components/ui/Photo';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { usePhotoUri } from '@/hooks/photos/usePhotoUri';
+import { dotted } from '../words';
+import type { PhotoCarouselProps } from './PhotoCarousel';
+
+const LONGEST_HUGE_NAME = 24;
+
+// The carousel loads after the page. Until then, or if it cannot, the still photo beneath it shows.
+const PhotoCarousel = lazy<ComponentType<PhotoCarouselProps>>(() =>
+  import('./PhotoCarousel').catch(() => ({ default: () => null })),
+);
+
+export function VenueHero({ venue, height }: { venue: Venue; height: number }): ReactElement {
+  const photoUri = usePhotoUri();
+  const [size, setSize] = useState<PhotoCarouselProps['size'] | null>(null);
+  const [turned, setTurned] = useState(0);
+  const uris = venue.photos.map((photo) => photoUri(photo));
+  const index = turned < uris.length ? turned : 0;
+  const isShort = venue.name.length <= LONGEST_HUGE_NAME && !/\S{10}/.test(venue.name);
+
+  return (
+    <View
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.width > 0 && setSize({ width: layout.width, height: layout.height })
+      }
+    >
+      <Photo
+        scrim
+        uri={uris[index]}
+        label={`${venue.name}, photo ${index + 1}`}
+        className="justify-end"
+        style={{ minHeight: height }}
+      >
+        {size && uris.length > 1 && (
+          <View aria-hidden className="absolute inset-0">
+            <Suspense>
+              <PhotoCarousel uris={uris} index={index} onChange={setTurned} size={size} />
+            </Suspense>
+          </View>
+        )}
+        <View className="px-5 pb-3 pt-24" style={passThrough}>
+          <View className="min-h-11 flex-row items-end gap-3" style={passThrough}>
+            <Text variant="eyebrow" className="pointer-events-none flex-1 pb-1.5">
+              {dotted(venue.area, findCity(venue.city)?.name)}
+            </Text>
+            {uris.length > 1 && (
+              <Touchable
+                label={`Photo ${index + 1} of ${uris.length}. Show the next`}
+                onPress={() => setTurned((index + 1) % uris.length)}
+                className="min-h-11 justify-center rounded-pill"
+              >
+                <Tag tone="photo" icon="images-outline" label={`${index + 1}/${uris.length}`} />
+              </Touchable>
+            )}
+          </View>
+          <Text
+            role="heading"
+            variant="poster"
+            maxFontSizeMultiplier={1.2}
+            className={cx('pointer-events-none', isShort && 'text-[44px] leading-[46px]')}
+          >
+            {venue.name}
+          </Text>
+        </View>
+      </Photo>
+    </View>
+  );
+}
