@@ -1,10 +1,9 @@
 import { summaryOf } from '@banquette/core/floorplan/plan';
 import type { Price, Table } from '@banquette/core/floorplan/schema';
 import { DAY } from '@banquette/core/shared/dates';
-import { searchTokens } from '@banquette/core/shared/text';
 import { roleId, type Role } from '@banquette/core/staff/roles';
+import { draftVenue } from '@banquette/core/venues/draft';
 import type { Venue } from '@banquette/core/venues/schema';
-import { geohashForLocation } from 'geofire-common';
 import { roles, tables, venues } from '../../functions/src/kernel/collections';
 import type { Context } from '../../functions/src/kernel/context';
 import { transact } from '../../functions/src/kernel/transact';
@@ -23,6 +22,7 @@ export interface DemoVenue {
 /** Where the staff, manager and admin logins work. */
 export const HOME_VENUE_ID: DemoVenueId = 'ember-room';
 
+const HOUSE_TERMS = { city: 'chicago', minimumAge: 21, servicePercent: 20, taxPercent: 8 };
 const SATURDAY_MARKUP = 1.25;
 
 function teamOf(id: DemoVenueId): { userId: string; role: Role }[] {
@@ -51,33 +51,13 @@ async function seedVenue(context: Context, id: DemoVenueId): Promise<DemoVenue> 
   );
   const room = tablesOf(id);
   const createdAt = context.services.clock.now() - (status === 'published' ? 90 : 1) * DAY;
+  const settings = { ...HOUSE_TERMS, ...profile, ...place, photos, contact: `tables@${id}.example.com` };
   const venue: Venue = {
-    ...profile,
-    ...place,
+    ...draftVenue(id, settings, createdAt),
     ...summaryOf(room),
-    id,
     status,
-    photos,
-    city: 'chicago',
-    timeZone: 'America/Chicago',
-    currency: 'USD',
-    specialNights: {},
-    minimumAge: 21,
-    contact: `tables@${id}.example.com`,
-    statusReason: null,
-    bookingWindowDays: 30,
-    cancelHours: 24,
-    servicePercent: 20,
-    taxPercent: 8,
-    ratingAvg: 0,
-    ratingCount: 0,
-    ratingSpread: [0, 0, 0, 0, 0],
     landmarks: floorplans[id].landmarks,
     floorplanVersion: 1,
-    menuCategories: [],
-    geohash: geohashForLocation([place.lat, place.lng]),
-    searchTokens: searchTokens(profile.name),
-    createdAt,
   };
 
   await transact(context, async (work) => {

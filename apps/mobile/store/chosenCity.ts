@@ -1,19 +1,19 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { readStored, store } from '@/lib/storage';
 import { onAccountChange } from './account';
 
-interface ChosenCity {
-  slug: string | null;
-  /** The home city at the time of choosing. A new one ends the choice. */
-  homeCity: string | null;
-}
+const STORAGE_KEY = 'banquette:city';
 
-const NO_CHOICE: ChosenCity = { slug: null, homeCity: null };
+const choiceSchema = z.object({
+  slug: z.string().nullable(),
+  /** The home city at the time of choosing. A new one ends the choice. */
+  homeCity: z.string().nullable(),
+});
 
 /** The city picked in the switcher, kept across restarts. */
-export const useChosenCity = create<ChosenCity>()(
-  persist(() => NO_CHOICE, { name: 'banquette:city', storage: createJSONStorage(() => AsyncStorage) }),
-);
+export const useChosenCity = create<z.infer<typeof choiceSchema>>(() => ({ slug: null, homeCity: null }));
 
-onAccountChange(() => void useChosenCity.setState(NO_CHOICE));
+void readStored(STORAGE_KEY, choiceSchema).then((saved) => saved && useChosenCity.setState(saved));
+useChosenCity.subscribe((choice) => void store(STORAGE_KEY, choice));
+onAccountChange(() => useChosenCity.setState(useChosenCity.getInitialState()));

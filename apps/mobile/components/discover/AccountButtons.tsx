@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Touchable } from '@/components/ui/Touchable';
@@ -14,6 +15,7 @@ export function AccountButtons(): ReactElement {
   if (!userId) return <Button label="Sign in" variant="secondary" size="small" onPress={() => signIn()} />;
   return (
     <>
+      <NotificationBell />
       <Touchable label="Your account" onPress={() => router.navigate('/profile')} className="rounded-pill">
         <Avatar name={profile?.displayName ?? ''} uri={photoUri(profile?.photoUrl, 'thumb')} />
       </Touchable>

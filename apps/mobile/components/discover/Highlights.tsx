@@ -3,6 +3,7 @@ import type { Filters } from '@banquette/core/discover/filters';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FinderCard } from '@/components/finder/FinderCard';
+import { RankingRail } from '@/components/social/RankingRail';
 import { Banner } from '@/components/ui/Banner';
 import { Section } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -45,6 +46,7 @@ export function Highlights({ browsed, night, filters, listings }: HighlightsProp
           action={{ label: 'Try again', onPress: () => failed.forEach(({ refresh }) => refresh()) }}
         />
       )}
+      <RankingRail city={browsed.city.slug} />
       <FinderCard date={night} />
       {events.items.length > 0 && (
         <Section

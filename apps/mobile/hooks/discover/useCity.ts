@@ -36,7 +36,7 @@ export function useCity(): BrowsedCity {
     city,
     isKnown: !isLoading,
     isChosen: chosen !== undefined,
-    choose: (slug) => void useChosenCity.setState({ slug, homeCity }),
+    choose: (slug) => useChosenCity.setState({ slug, homeCity }),
     tonight: tonightIn(city.timeZone, now),
     here,
     distanceTo: (place) => here && formatDistance(distanceKm(here, place), city.country),

@@ -3,7 +3,7 @@ import { matchingListings, mostUsed, type Filters } from '@banquette/core/discov
 import { nearestFirst } from '@banquette/core/discover/geo';
 import { useMemo, useState } from 'react';
 import { useLiveQuery } from '@/hooks/shared/useLive';
-import type { Paged } from '@/hooks/shared/usePagedQuery';
+import type { Paged } from '@/hooks/shared/usePages';
 import { useDb } from '@/hooks/shared/useServices';
 import { directoryOfCity } from '@/lib/api/discover';
 import type { BrowsedCity } from './useCity';

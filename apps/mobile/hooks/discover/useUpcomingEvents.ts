@@ -1,9 +1,11 @@
 import type { Listing } from '@banquette/core/discover/directory';
 import { matchingEvents, NO_FILTERS, onePerVenue, type Filters } from '@banquette/core/discover/filters';
 import type { VenueEvent } from '@banquette/core/events/schema';
+import { HOUR } from '@banquette/core/shared/dates';
 import type { Venue } from '@banquette/core/venues/schema';
 import { useNow } from '@/hooks/shared/useNow';
-import { usePagedQuery, type Paged } from '@/hooks/shared/usePagedQuery';
+import { usePagedQuery } from '@/hooks/shared/usePagedQuery';
+import type { Paged } from '@/hooks/shared/usePages';
 import { useDb } from '@/hooks/shared/useServices';
 import {
   EVENTS_A_PAGE,
@@ -16,7 +18,6 @@ import {
 import type { BrowsedCity } from './useCity';
 import { useFilledPage } from './useFilledPage';
 import { DISCOVER } from './useRefresh';
-import { HOUR } from '@banquette/core/shared/dates';
 
 const PAGING = { pageSize: EVENTS_A_PAGE };
 

@@ -6,7 +6,7 @@ import { useIsFocused } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useFilledPage } from '@/hooks/discover/useFilledPage';
 import { useCaller } from '@/hooks/shared/useCall';
-import type { Paged } from '@/hooks/shared/usePagedQuery';
+import type { Paged } from '@/hooks/shared/usePages';
 
 /** Free tables, cheapest first. It asks again while in view and on coming back, as tables go. */
 export function useFoundTables(wish: Wish | null): Paged<FoundTable> {

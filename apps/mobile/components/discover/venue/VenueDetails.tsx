@@ -16,8 +16,8 @@ import { HouseFacts } from './HouseFacts';
 import { NextNights } from './NextNights';
 import { Whereabouts } from './Whereabouts';
 
-/** All of a venue's page below its photos, as siblings for the parent to space. */
-export function VenueDetails({ venue }: { venue: Venue }): ReactElement {
+/** All of a venue's page below its photos, as siblings for the parent to space. A preview offers no booking. */
+export function VenueDetails({ venue, preview }: { venue: Venue; preview?: boolean }): ReactElement {
   const tonight = tonightIn(venue.timeZone, useNow());
   const events = useEventsAt(venue);
   const hours = hoursOn(venue, tonight);
@@ -42,7 +42,7 @@ export function VenueDetails({ venue }: { venue: Venue }): ReactElement {
         {!!venue.description && <Text tone="muted">{venue.description}</Text>}
       </View>
       <HouseFacts venue={venue} />
-      <NextNights venue={venue} tonight={tonight} />
+      {!preview && <NextNights venue={venue} tonight={tonight} />}
       {events.error && events.error.reason !== 'offline' && (
         <Banner message="Events did not load." action={{ label: 'Try again', onPress: events.refresh }} />
       )}

@@ -3,6 +3,8 @@ import type { Venue } from '@banquette/core/venues/schema';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { VenueReviews } from '@/components/reviews/VenueReviews';
+import { BookmarkButton } from '@/components/social/BookmarkButton';
 import { Banner } from '@/components/ui/Banner';
 import { BarHeader } from '@/components/ui/BarHeader';
 import { Button } from '@/components/ui/Button';
@@ -72,6 +74,7 @@ export function VenueScreen({ venueId }: { venueId: string }): ReactElement {
       title={venue.name}
       back="/"
       hero={<VenueHero venue={venue} height={heroHeight} />}
+      right={published && <BookmarkButton venueId={venue.id} />}
       footer={published && <BookBar venue={venue} />}
     >
       {!published && (
@@ -82,6 +85,7 @@ export function VenueScreen({ venueId }: { venueId: string }): ReactElement {
         />
       )}
       <VenueDetails venue={venue} />
+      <VenueReviews venue={venue} />
     </PhotoScreen>
   );
 }

@@ -1,8 +1,8 @@
 import type { Venue } from '@banquette/core/venues/schema';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { VenueDetails } from './VenueDetails';
-import { VenueHero } from './VenueHero';
+import { VenueDetails } from './venue/VenueDetails';
+import { VenueHero } from './venue/VenueHero';
 
 const HERO_HEIGHT = 320;
 
@@ -15,7 +15,7 @@ export function VenuePreview({ venue }: { venue: Venue }): ReactElement {
     >
       <VenueHero venue={venue} height={HERO_HEIGHT} />
       <View className="gap-6 p-5 pt-4">
-        <VenueDetails venue={venue} />
+        <VenueDetails preview venue={venue} />
       </View>
     </View>
   );
