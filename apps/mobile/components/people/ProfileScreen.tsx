@@ -14,6 +14,7 @@ import { toast } from '@/components/ui/toast';
 import { useSignOut } from '@/hooks/auth/useSignOut';
 import { useUpdateProfile } from '@/hooks/people/useUpdateProfile';
 import { useOwnProfile, useSession } from '@/hooks/shared/useSession';
+import { ProfileFigures } from './ProfileFigures';
 import { ProfileHeader } from './ProfileHeader';
 
 const SKELETON = (
@@ -40,6 +41,7 @@ export function ProfileScreen(): ReactNode {
       <QueryView query={profile} skeleton={SKELETON} quiet>
         {(user) => <ProfileHeader profile={user} />}
       </QueryView>
+      <ProfileFigures />
       <OperationsRows />
       <RowGroup title="Your account">
         <Row
