@@ -15,7 +15,7 @@ interface NightChipsProps {
 }
 
 const CHIP_WIDTH = 66;
-const MOST_CHIPS = 6;
+const MOST_CHIPS = 7;
 
 /** As many of the next nights as fit, always with the chosen one, and a calendar for the rest. */
 export function NightChips({ dates, value, max, onChange }: NightChipsProps): ReactElement {

@@ -1,4 +1,4 @@
-import { overlapping, repeatedNames, tableTitle } from './plan';
+import { isUnseated, overlapping, repeatedNames, tableTitle } from './plan';
 import { LANDMARK_NAMES, tableInputSchema, type Landmark, type Table, type TableInput } from './schema';
 
 /** A stored table's `key` is its id. */
@@ -125,4 +125,13 @@ export function flawsOf(pieces: Piece[]): Map<string, Flaw> {
       flaws.set(table.key, { word: 'Check', sentence: `${titleOf(table).trim()}: ${issue.message}` });
   }
   return flaws;
+}
+
+/** The stored tables that a draft removes, shrinks or takes off sale, to which no booking should be moved. */
+export function unfitKeys(saved: Piece[], pieces: Piece[]): string[] {
+  const after = tablesByKey(pieces);
+  return saved
+    .filter(isTable)
+    .filter(({ key, capacity }) => isUnseated({ partySize: capacity }, after.get(key)))
+    .map(({ key }) => key);
 }

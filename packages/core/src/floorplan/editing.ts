@@ -94,3 +94,10 @@ export function resized(piece: Piece, across: number, down: number): Box {
   const side = snap(w + (Math.abs(across) > Math.abs(down) ? across : down), 1);
   return { x, y, w: side, h: side };
 }
+
+export const NUDGES = [
+  { way: 'left', across: -1, down: 0 },
+  { way: 'up', across: 0, down: -1 },
+  { way: 'down', across: 0, down: 1 },
+  { way: 'right', across: 1, down: 0 },
+] as const;

@@ -30,7 +30,10 @@ export function tableFrom(
 }
 
 /** Whether a party loses its table when that becomes `table`, or is removed. */
-export function isUnseated({ partySize }: Pick<Reservation, 'partySize'>, table: Table | undefined): boolean {
+export function isUnseated(
+  { partySize }: Pick<Reservation, 'partySize'>,
+  table: Pick<Table, 'active' | 'capacity'> | undefined,
+): boolean {
   return !table?.active || table.capacity < partySize;
 }
 
@@ -59,4 +62,11 @@ export function inReadingOrder<Named extends Pick<Table, 'zone' | 'name'>>(table
 /** "Table D1", but not "Table Table 4" or "Table Booth 2". */
 export function tableTitle(name: string): string {
   return /\b(table|booth|cabana|suite)\b/i.test(name) ? name : `Table ${name}`;
+}
+
+export function byZone<Named extends Pick<Table, 'zone' | 'name'>>(tables: Named[]): [string, Named[]][] {
+  const zones = new Map<string, Named[]>();
+  for (const table of inReadingOrder(tables))
+    zones.set(table.zone, [...(zones.get(table.zone) ?? []), table]);
+  return [...zones];
 }

@@ -1,0 +1,1 @@
+export { FloorEditor as default } from '@/components/floorplan/editor/FloorEditor';
