@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { MyWaitlists } from '@/components/waitlist/MyWaitlists';
 import { useBookings } from '@/hooks/booking/useBookings';
 import type { BookingsTab } from '@/lib/api/booking';
 import { PastBookingRow } from './PastBookingRow';
@@ -28,7 +29,13 @@ export function BookingList({ tab, columns }: { tab: BookingsTab; columns: numbe
       tab
       query={bookings}
       columns={columns}
-      header={bookings.reconnecting && <SavedCopyNote query={bookings} />}
+      header={
+        // The list leaves a gap under its header, also when nothing in it is showing.
+        <View className="-mb-3">
+          <SavedCopyNote query={bookings} className="mb-3" />
+          {tab === 'upcoming' && <MyWaitlists className="mb-5" />}
+        </View>
+      }
       renderItem={(booking) => <Item booking={booking} />}
       skeleton={
         <View accessible role="progressbar" aria-label="Loading" className="gap-3">

@@ -3,7 +3,9 @@ import { formatCount } from '@banquette/core/shared/format';
 import { isTicket, type Booking } from '@/hooks/booking/useBookings';
 import { eventHeading, tableHeading } from './headings';
 import type { TicketHeading } from './TicketFrame';
-import { RESERVATION_TAGS, TICKET_TAGS } from './wording';
+import { RESERVATION_TAGS, TICKET_TAGS, type StatusTag } from './wording';
+
+const OFFERED: StatusTag = { label: 'A table came free', tone: 'success' };
 
 /** A table or a ticket, as the Bookings list shows either. */
 interface Listing extends Required<TicketHeading> {
@@ -25,7 +27,7 @@ export function listingOf(booking: Booking): Listing {
   }
   return {
     ...tableHeading(booking),
-    tag: RESERVATION_TAGS[booking.status],
+    tag: held && booking.source === 'waitlist' ? OFFERED : RESERVATION_TAGS[booking.status],
     what: `${tableTitle(booking.tableName)} for ${booking.partySize}`,
     detail: `${booking.zone} · ${booking.partyIds.length} going`,
     path: `${held ? '/checkout/table' : '/reservation'}/${booking.id}`,

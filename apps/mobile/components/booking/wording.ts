@@ -1,4 +1,5 @@
 import type { Reservation, ReservationStatus } from '@banquette/core/booking/schema';
+import { noShowAt } from '@banquette/core/booking/states';
 import { formatDate, formatDateTime, formatTime } from '@banquette/core/shared/format';
 import { wallClockOf } from '@banquette/core/shared/zones';
 import type { Ticket } from '@banquette/core/tickets/schema';
@@ -39,4 +40,9 @@ export function refundTerm(
   return now <= refundUntil
     ? `Refundable until ${formatDateTime(refundUntil, venue.timeZone)}`
     : 'Non-refundable';
+}
+
+export function keptUntil(reservation: Reservation): string {
+  const until = Math.min(noShowAt(reservation), reservation.closesAt);
+  return `Your table is kept until ${formatTime(until, reservation.venue.timeZone)}.`;
 }
