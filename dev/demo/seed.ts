@@ -8,8 +8,10 @@ import { accountOf } from '../../functions/src/kernel/collections';
 import type { Context } from '../../functions/src/kernel/context';
 import { transact } from '../../functions/src/kernel/transact';
 import { standIns } from '../functions/src/services';
+import { seedEvents } from './events';
 import { seedHistory } from './history';
 import { demoLogins, demoOwner, type DemoLogin } from './logins';
+import { seedMenus } from './menu';
 import { regulars } from './regulars';
 import { seedVenues } from './venues';
 
@@ -51,6 +53,8 @@ function seedLogins(context: Context, logins: Omit<DemoLogin, 'label'>[]): Promi
 async function seedDemo(context: Context): Promise<void> {
   await seedLogins(context, [...Object.values(demoLogins), demoOwner, ...regulars]);
   const venues = await seedVenues(context);
+  await seedMenus(context, venues);
+  await seedEvents(context, venues);
   await seedHistory(context, venues);
 }
 
