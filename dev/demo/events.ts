@@ -1,10 +1,8 @@
 import { draftEvent } from '@banquette/core/events/draft';
 import type { VenueEvent } from '@banquette/core/events/schema';
 import { bookableDates, hoursOn } from '@banquette/core/nights/night';
-import type { User } from '@banquette/core/people/schema';
 import { HOUR } from '@banquette/core/shared/dates';
 import { newStock } from '@banquette/core/tickets/stock';
-import { createAccount } from '../../functions/src/auth/accounts';
 import { events, users } from '../../functions/src/kernel/collections';
 import type { Context } from '../../functions/src/kernel/context';
 import { derivedId } from '../../functions/src/kernel/ids';
@@ -15,46 +13,20 @@ import { holdTickets } from '../../functions/src/tickets/holdTickets';
 import { stockRef } from '../../functions/src/tickets/stock';
 import { bills, type Bill } from './event-bills';
 import { demoPhoto } from './photos';
+import { regulars } from './regulars';
 import type { DemoVenue } from './venues';
 
-/** How many tickets each of them buys, until an event has sold its number. */
-const BUYERS = {
-  'Priya Raman': 4,
-  'Jonas Weber': 2,
-  'Camille Roy': 6,
-  'Andre Whitlock': 3,
-  'Mei Tanaka': 5,
-  'Luis Ortega': 4,
-};
-
-interface Buyer {
-  user: User;
-  qty: number;
-}
-
-function seedBuyers(context: Context): Promise<Buyer[]> {
-  return transact(context, (work) =>
-    Promise.all(
-      Object.entries(BUYERS).map(async ([displayName, qty], index) => {
-        const id = `demo-buyer-${index + 1}`;
-        createAccount(
-          work,
-          { id, displayName, homeCity: 'chicago' },
-          { kind: 'email', value: `${id}@example.com` },
-        );
-        return { user: await work.need(users().doc(id)), qty };
-      }),
-    ),
-  );
-}
+const ORDER_SIZES = [4, 2, 6, 3, 5, 4];
 
 /** Through the real calls, so that every ticket has a code and a payment that can be refunded. */
-async function sell(context: Context, event: VenueEvent, buyers: Buyer[], sold: number): Promise<void> {
+async function sell(context: Context, event: VenueEvent, sold: number): Promise<void> {
   let left = sold;
-  for (const { user, qty } of buyers) {
-    if (left <= 0) return;
-    const call = { ...context, now: context.services.clock.now(), userId: user.id, user, role: null };
-    const { ticketId } = await holdTickets({ eventId: event.id, qty: Math.min(qty, left) }, call);
+  for (const [index, { userId }] of regulars.entries()) {
+    const qty = Math.min(ORDER_SIZES[index] ?? 2, left);
+    const user = (await users().doc(userId).get()).data();
+    if (qty === 0 || !user) return;
+    const call = { ...context, now: context.services.clock.now(), userId, user, role: null };
+    const { ticketId } = await holdTickets({ eventId: event.id, qty }, call);
     const { paymentId } = await startPayment({ ticketId }, call);
     await confirmPayment({ paymentId, methodToken: 'test_ok' }, call);
     left -= qty;
@@ -95,12 +67,11 @@ async function seedEvent(context: Context, { venue, palette }: DemoVenue, bill: 
 }
 
 export async function seedEvents(context: Context, venues: DemoVenue[]): Promise<void> {
-  const buyers = await seedBuyers(context);
   const billsAt = new Map(Object.entries(bills));
   await Promise.all(
     venues.flatMap((demo) =>
       (billsAt.get(demo.venue.id) ?? []).map(async (bill) => {
-        await sell(context, await seedEvent(context, demo, bill), buyers, bill.sold ?? 0);
+        await sell(context, await seedEvent(context, demo, bill), bill.sold ?? 0);
       }),
     ),
   );

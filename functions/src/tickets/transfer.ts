@@ -1,6 +1,6 @@
 import { cleanToken } from '@banquette/core/party/invite';
 import { ticketPreviewSchema, type Ticket, type Transfer } from '@banquette/core/tickets/schema';
-import { isUnused, transferState } from '@banquette/core/tickets/ticket';
+import { isUnused, TRANSFER_REFUSALS, transferState } from '@banquette/core/tickets/ticket';
 import type { CollectionReference } from 'firebase-admin/firestore';
 import { collection, tickets } from '../kernel/collections';
 import { issueCode, voidCode } from '../kernel/doorCodes';
@@ -11,12 +11,6 @@ import { transact } from '../kernel/transact';
 import type { Work } from '../kernel/work';
 import { heldBy } from './lifecycle';
 import { announceClaimed } from './notices';
-
-const REFUSALS = {
-  claimed: 'transfer-claimed',
-  withdrawn: 'transfer-withdrawn',
-  spent: 'ticket-spent',
-} as const;
 
 const transfers = (): CollectionReference<Transfer> => collection('ticketTransfers');
 
@@ -77,7 +71,7 @@ export const claimTransfer: Handler<'claimTransfer'> = ({ transferToken }, call)
     const { id, venueId } = ticket;
     const state = transferState(transfer, ticket, call.userId, work.now);
     if (state === 'yours') return { ticketId: id };
-    if (state !== 'open') refuse(REFUSALS[state]);
+    if (state !== 'open') refuse(TRANSFER_REFUSALS[state]);
 
     voidCode(work, venueId, ticket.code);
     work.update(tickets().doc(id), {

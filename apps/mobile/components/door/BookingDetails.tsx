@@ -7,7 +7,9 @@ import { formatTime } from '@banquette/core/shared/format';
 import { formatMoney } from '@banquette/core/shared/money';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { MinimumProgress } from '@/components/orders/MinimumProgress';
 import { RefundDepositButton } from '@/components/orders/RefundDepositButton';
+import { GuestList } from '@/components/party/GuestList';
 import { Banner } from '@/components/ui/Banner';
 import { Facts } from '@/components/ui/Facts';
 import { Tag } from '@/components/ui/Tag';
@@ -15,7 +17,6 @@ import { Text } from '@/components/ui/Text';
 import { Arrivals } from './Arrivals';
 import { BookingActions } from './BookingActions';
 import { tagOf } from './looks';
-import { SpendBar } from './SpendBar';
 
 const SOURCES: Record<Reservation['source'], string> = {
   app: 'Booked in the app',
@@ -41,7 +42,7 @@ export function BookingDetails({ booking, now, onCheckIn, onClose }: BookingDeta
         <Text variant="caption" className="flex-1">
           {SOURCES[booking.source]} · {showCode(checkinCode)}
         </Text>
-        {hasTab(state) && <SpendBar booking={booking} />}
+        {hasTab(state) && <MinimumProgress reservation={booking} compact />}
       </View>
       <Facts
         boxed
@@ -61,6 +62,7 @@ export function BookingDetails({ booking, now, onCheckIn, onClose }: BookingDeta
         onCheckIn={onCheckIn}
       />
       <BookingActions booking={booking} now={now} onLeave={onClose} />
+      {booking.partyIds.length > 0 && <GuestList reservation={booking} />}
       <RefundDepositButton reservation={booking} />
     </>
   );

@@ -9,6 +9,8 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MinimumProgress } from '@/components/orders/MinimumProgress';
+import { LateRequest } from '@/components/party/LateRequest';
 import { cx } from '@/components/ui/cx';
 import { Text } from '@/components/ui/Text';
 import type { Door } from '@/hooks/door/useCheckIn';
@@ -16,7 +18,6 @@ import { useOpsVenue } from '@/hooks/ops/useOpsVenue';
 import { sizes } from '@/lib/design/tokens';
 import { DoorRow } from './DoorRow';
 import { shortTime, summaryOf, tagOf } from './looks';
-import { SpendBar } from './SpendBar';
 
 export type Entry = Reservation | Ticket | 'now';
 
@@ -39,17 +40,21 @@ function BookingRow({
   const state = doorStateOf(booking, now);
   const expected = (state === 'due' || state === 'late') && isDoorOpen(booking, venue, now);
   return (
-    <DoorRow
-      time={shortTime(booking.arriveAt, venue.timeZone)}
-      name={partyName(booking)}
-      tag={tagOf(booking, state, now)}
-      summary={summaryOf(booking, state)}
-      selected={id === selectedId}
-      onPress={() => onSelect(id)}
-      checkIn={expected ? { onPress: () => door.checkIn(code), loading: door.pendingCode === code } : null}
-    >
-      {hasTab(state) && <SpendBar booking={booking} />}
-    </DoorRow>
+    <>
+      {' '}
+      <DoorRow
+        time={shortTime(booking.arriveAt, venue.timeZone)}
+        name={partyName(booking)}
+        tag={tagOf(booking, state, now)}
+        summary={summaryOf(booking, state)}
+        selected={id === selectedId}
+        onPress={() => onSelect(id)}
+        checkIn={expected ? { onPress: () => door.checkIn(code), loading: door.pendingCode === code } : null}
+      >
+        {hasTab(state) && <MinimumProgress reservation={booking} compact />}
+      </DoorRow>
+      {booking.runningLate && <LateRequest reservation={booking} className="mx-3 mb-3" />}
+    </>
   );
 }
 

@@ -8,8 +8,10 @@ import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Segments } from '@/components/ui/Segments';
 import { useWide } from '@/components/ui/useWide';
+import { WaitlistLine } from '@/components/waitlist/WaitlistLine';
 import type { Door } from '@/hooks/door/useCheckIn';
 import type { ShownNight } from '@/hooks/door/useShownNight';
+import { useOpsVenue } from '@/hooks/ops/useOpsVenue';
 import { DOOR_LIST_LIMIT } from '@/lib/api/door';
 import { sizes } from '@/lib/design/tokens';
 import { DoorFilters, type DoorFilter } from './DoorFilters';
@@ -49,6 +51,7 @@ export function TonightBoard({
   door,
   onPressFree,
 }: TonightBoardProps): ReactElement {
+  const { venue } = useOpsVenue();
   const wide = useWide();
   const marginBottom = useSafeAreaInsets().bottom + sizes.gutter;
   const [view, setView] = useState<'list' | 'floor'>('list');
@@ -125,6 +128,7 @@ export function TonightBoard({
       }
       footer={
         <View className="gap-4 pt-4">
+          <WaitlistLine venueId={venue.id} date={night.date} />
           {list.tickets.length === DOOR_LIST_LIMIT && (
             <Banner
               message={`Only ${DOOR_LIST_LIMIT} ticket orders are listed and counted. The others still scan.`}

@@ -33,11 +33,8 @@ export function shortTime(instant: number, timeZone: string): string {
 
 /** The one thing worth knowing about a booking at a glance, after its table and size. */
 function remarkOn(booking: Reservation, state: DoorState): string {
-  const { runningLate, venue, note } = booking;
+  const { venue, note } = booking;
   const expected = state === 'due' || state === 'late';
-  if (expected && runningLate?.state === 'asked') {
-    return `Asks for ${shortTime(runningLate.arriveAt, venue.timeZone)}`;
-  }
   if (state === 'late') return `No-show at ${shortTime(noShowAt(booking), venue.timeZone)}`;
   return note || (expected ? `Min. ${formatMoney(booking.minSpendCents, booking.currency)}` : '');
 }

@@ -46,7 +46,13 @@ export function isUnused(ticket: Ticket, now: number): boolean {
 }
 
 export const TRANSFER_STATES = ['open', 'yours', 'claimed', 'withdrawn', 'spent'] as const;
-export type TransferState = (typeof TRANSFER_STATES)[number];
+type TransferState = (typeof TRANSFER_STATES)[number];
+
+export const TRANSFER_REFUSALS = {
+  claimed: 'transfer-claimed',
+  withdrawn: 'transfer-withdrawn',
+  spent: 'ticket-spent',
+} as const;
 
 /** What a transfer link means for the person who opens it. */
 export function transferState(
