@@ -1,3 +1,4 @@
+import { isSettingUp } from '@banquette/core/venues/status';
 import { router, useSegments } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -47,7 +48,7 @@ export function OpsMenu({ className, onLeave }: OpsMenuProps): ReactElement {
   const { venue, can } = useOpsVenue();
   const routeName = useSegments().slice(2).join('/');
   const current = sectionOf(routeName);
-  const settingUp = venue.status === 'draft' || venue.status === 'pending';
+  const settingUp = isSettingUp(venue.status);
   const offered = SECTIONS.filter(
     ({ name, permission }) => can(permission) && (name !== 'setup' || settingUp),
   );

@@ -2,6 +2,7 @@ import { venueIdSchema } from '@banquette/core/contract/fields';
 import { can } from '@banquette/core/staff/roles';
 import { venueRoleSchema } from '@banquette/core/staff/schema';
 import { useEffect, useMemo } from 'react';
+import { useCall } from '@/hooks/shared/useCall';
 import { useLiveDoc } from '@/hooks/shared/useLive';
 import { useDb } from '@/hooks/shared/useServices';
 import { useUserId } from '@/hooks/shared/useSession';
@@ -38,6 +39,13 @@ export function useOpsAccess(venueId: string): OpsAccess {
   useEffect(() => {
     if (userId && role) rememberVenue(userId, venueId);
   }, [userId, role, venueId]);
+
+  // Opening Operations is what first uses an invited role. If this fails, the next opening sends it again.
+  const { mutate: acceptRole } = useCall('acceptRole');
+  const invited = membership.isLive && !!membership.data?.invitationId;
+  useEffect(() => {
+    if (invited) acceptRole({ venueId });
+  }, [invited, venueId, acceptRole]);
 
   return {
     data: !wellFormed || membership.data === null ? null : opened,

@@ -29,3 +29,8 @@ export function stillNeeded({ hours, tableCount }: Pick<Venue, 'hours' | 'tableC
   );
   return missing.length > 0 ? `The venue still needs ${missing.join(' and ')}.` : null;
 }
+
+/** Not yet approved for the first time. */
+export function isSettingUp(status: VenueStatus): boolean {
+  return status === 'draft' || status === 'pending';
+}

@@ -11,4 +11,5 @@ export interface BoundInput<Values extends FieldValues, Output> extends Bound<Va
   /** An empty field means null. */
   nullable?: boolean;
   placeholder?: string;
+  onSubmitEditing?: () => void;
 }

@@ -1,0 +1,1 @@
+export { VenueQueueScreen as default } from '@/components/admin/VenueQueueScreen';
