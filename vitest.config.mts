@@ -23,6 +23,7 @@ export default defineConfig({
       { name: 'rules', include: ['test/rules/**/*.test.ts'], ...onEmulators, fileParallelism: false },
       { name: 'functions', include: ['test/functions/**/*.test.ts'], ...callingFunctions },
       { name: 'races', include: ['test/races/**/*.test.ts'], ...callingFunctions },
+      { name: 'release', include: ['test/release/**/*.test.ts'], testTimeout: 600_000, hookTimeout: 60_000 },
     ].map((test) => ({ extends: true, test })),
   },
 });

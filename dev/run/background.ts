@@ -14,7 +14,12 @@ const USAGE = 'Usage: npm run stack -- up [--web] [--demo | --empty] | status | 
 
 /** The detached process that owns the stack. */
 async function hold(): Promise<void> {
-  await startStack({ parallel: singleProcess ? 1 : TEST_PARALLEL, background: true, alongside: serveWeb });
+  await startStack({
+    parallel: singleProcess ? 1 : TEST_PARALLEL,
+    background: true,
+    countReads: true,
+    alongside: serveWeb,
+  });
   process.send?.('ready');
   await untilStopped();
 }

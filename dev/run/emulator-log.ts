@@ -7,7 +7,7 @@ import { stackFolder } from './settings';
 
 export const emulatorLog = path.join(stackFolder, 'emulators.log');
 export const READY = 'All emulators ready';
-const LOAD_FAILED = 'Failed to load function definition';
+const LOAD_FAILED = /Failed to (load function definition|start functions).*/s;
 const ROUTINE = /Callable request verification passed|MOTD|firebase login|"node" version|outdated version/;
 
 /** Keeps all that the emulators print. `echo` also shows their warnings and what the functions log. */
@@ -30,7 +30,8 @@ export function endOfLog(): number {
 export async function waitForLog(text: string, from = 0): Promise<void> {
   await waitFor(`the emulators. See ${emulatorLog}`, () => {
     const log = readFileSync(emulatorLog).subarray(from).toString();
-    if (log.includes(LOAD_FAILED)) throw new Error(log.slice(log.indexOf(LOAD_FAILED)).trim());
+    const failure = LOAD_FAILED.exec(log);
+    if (failure) throw new Error(`${failure[0].trim()}\nSee ${emulatorLog}`);
     return log.includes(text);
   });
 }

@@ -1,5 +1,5 @@
 import type { ChildProcess } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import firebaseConfig from '../../firebase.dev.json';
@@ -14,6 +14,19 @@ export interface EmulatorOptions {
   host?: string;
   /** Shows warnings and the functions' own logs. */
   echo?: boolean;
+  /** Makes `documentsRead` count, for the bench. */
+  countReads?: boolean;
+}
+
+const readsFile = path.join(stackFolder, 'reads');
+const countingEnv = {
+  NODE_OPTIONS: `--require ${JSON.stringify(path.join(__dirname, 'count-reads.js'))}`,
+  BANQUETTE_READS_FILE: readsFile,
+};
+
+/** How many documents the functions have read since the emulators started. */
+export function documentsRead(): number {
+  return statSync(readsFile).size;
 }
 
 /** The CLI takes ports from its config alone, and a config cannot reach above its folder. */
@@ -34,6 +47,7 @@ function writeConfig(host: string): string {
 export async function startEmulators(options: EmulatorOptions): Promise<ChildProcess> {
   const { parallel, host = LOOPBACK, echo = false } = options;
   const config = writeConfig(host);
+  writeFileSync(readsFile, '');
   // The CLI finds a project's hub through a file in TMPDIR, which stacks must not share.
   const temporary = mkdtempSync(path.join(tmpdir(), 'banquette-'));
   process.once('exit', () => {
@@ -55,6 +69,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<ChildPro
       // Lists the functions through a file. The default is a random port, which may be another stack's.
       FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+      ...(options.countReads && countingEnv),
       // Left alone, the JVM grows to a quarter of the machine's memory.
       JAVA_TOOL_OPTIONS: `-Xms128m -Xmx${parallel === 1 ? 1 : 2}g ${process.env.JAVA_TOOL_OPTIONS ?? ''}`,
     },

@@ -1,4 +1,4 @@
-import type { ChildProcess, StdioOptions } from 'node:child_process';
+import type { ChildProcess, IOType } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdirSync } from 'node:fs';
 import { createServer } from 'node:http';
@@ -7,17 +7,17 @@ import sirv from 'sirv';
 import { dependOn, start, succeeds, waitFor } from './processes';
 import { appUrl, LOOPBACK, portOffset, ports, ROOT, stackFolder } from './settings';
 
-const project = path.join(ROOT, 'dev/app');
-const exported = path.join(project, 'dist', `stack-${portOffset}`);
+const devApp = path.join(ROOT, 'dev/app');
+const exported = path.join(devApp, 'dist', `stack-${portOffset}`);
 
-function expo(args: string[], emulatorHost: string, stdio: StdioOptions): ChildProcess {
+function expo(project: string, args: string[], emulatorHost: string, stdout: IOType): ChildProcess {
   // Metro caches files in TMPDIR with the ports already inlined, so each stack needs a cache of its own.
   const cache = path.join(stackFolder, 'metro');
   mkdirSync(cache, { recursive: true });
   // Expo binds "localhost", which must mean the same address as the emulators'.
   return start(process.execPath, ['--dns-result-order=ipv4first', require.resolve('expo/bin/cli'), ...args], {
     cwd: project,
-    stdio,
+    stdio: ['ignore', stdout, 'inherit'],
     env: {
       TMPDIR: cache,
       EXPO_OFFLINE: '1',
@@ -34,7 +34,7 @@ function expo(args: string[], emulatorHost: string, stdio: StdioOptions): ChildP
 /** Starts Metro, and has it bundle once so that the first visit is quick. */
 export async function startDevServer(lanAddress: string | null): Promise<void> {
   const args = ['start', '--port', String(ports.app), lanAddress ? '--lan' : '--localhost'];
-  dependOn(expo(args, lanAddress ?? LOOPBACK, ['ignore', 'inherit', 'inherit']), "Expo's server stopped.");
+  dependOn(expo(devApp, args, lanAddress ?? LOOPBACK, 'inherit'), "Expo's server stopped.");
 
   let page = '';
   await waitFor("Expo's server", async () => {
@@ -48,10 +48,10 @@ export async function startDevServer(lanAddress: string | null): Promise<void> {
   if (script) await (await fetch(new URL(script, appUrl))).arrayBuffer();
 }
 
-/** Exports the dev app as a minified web build. */
-export async function exportWeb(): Promise<void> {
-  const args = ['export', '--platform', 'web', '--output-dir', exported];
-  if (!(await succeeds(expo(args, LOOPBACK, ['ignore', 'ignore', 'inherit'])))) {
+/** Exports a minified web build: by default the dev app's, to where `serveWeb` finds it. */
+export async function exportWeb(project = devApp, output = exported): Promise<void> {
+  const args = ['export', '--platform', 'web', '--output-dir', output];
+  if (!(await succeeds(expo(project, args, LOOPBACK, 'ignore')))) {
     throw new Error('The web export failed.');
   }
 }

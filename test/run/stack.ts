@@ -9,17 +9,19 @@ interface Needs {
   /** Whether calls must really overlap. */
   races: boolean;
   parallel?: number;
+  countReads?: boolean;
 }
 
 /** Brings the background stack up to date with the source or, when there is none, starts one for this run. */
-export async function prepareStack({ browser, races, parallel = TEST_PARALLEL }: Needs) {
+export async function prepareStack({ browser, races, parallel = TEST_PARALLEL, countReads }: Needs) {
   if (browser) findChromium();
   const running = runningStack();
 
   if (!running?.background) {
     return startStack({
       parallel: singleProcess && !races ? 1 : parallel,
-      alongside: async () => browser && Promise.all([exportWeb(), serveWeb()]),
+      countReads,
+      alongside: () => Promise.all([browser && exportWeb(), serveWeb()]),
     });
   }
   if (races && running.parallel === 1) {
