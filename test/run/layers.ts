@@ -20,7 +20,7 @@ interface Report {
 
 function commandOf(layer: Layer, report: string): [string, ...string[]] {
   if (layer === 'phone')
-    return ['npm', 'run', '--silent', 'test:phone', '--', '--json', `--outputFile=${report}`];
+    return ['jest', '--config=test/phone/jest.config.js', '--json', `--outputFile=${report}`];
   if (layer === 'e2e') return ['playwright', 'test', '--reporter=list,json'];
   return [
     'vitest',
