@@ -56,11 +56,8 @@ export async function venuesLeftWithoutAdmin(
   const admins = roles().where('role', '==', 'admin');
   const stranded: DeletionPreview['soleAdminOf'] = [];
   for (const { venueId } of await work.list(admins.where('userId', '==', userId))) {
-    // An invited admin who has never used the role may not even know of it.
-    const active = await work.list(
-      admins.where('venueId', '==', venueId).where('invitationId', '==', null).limit(2),
-    );
-    if (active.some((admin) => admin.userId !== userId)) continue;
+    const atVenue = await work.list(admins.where('venueId', '==', venueId).limit(2));
+    if (atVenue.some((admin) => admin.userId !== userId)) continue;
     const [venue] = await work.peek(venues().doc(venueId));
     if (venue && venue.status !== 'closed') stranded.push({ id: venue.id, name: venue.name });
   }

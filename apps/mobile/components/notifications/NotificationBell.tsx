@@ -11,7 +11,7 @@ export function NotificationBell(): ReactNode {
   return (
     <IconButton
       icon="notifications-outline"
-      label="Notifications"
+      label={count > 0 ? `Notifications, ${count} new` : 'Notifications'}
       badge={count}
       onPress={() => router.push('/notifications')}
     />

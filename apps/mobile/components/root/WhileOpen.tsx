@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { OfflineBookings } from '@/components/booking/OfflineBookings';
 import { PushLink } from '@/components/notifications/PushLink';
 import { useSignOutWhenDeleted } from '@/hooks/auth/useSignOut';
 import { useWelcome } from '@/hooks/auth/useWelcome';
@@ -11,5 +12,10 @@ export function WhileOpen(): ReactNode {
   useClockSync();
   useWelcome();
   useSignOutWhenDeleted();
-  return push && <PushLink push={push} />;
+  return (
+    <>
+      <OfflineBookings />
+      {push && <PushLink push={push} />}
+    </>
+  );
 }

@@ -106,8 +106,8 @@ function startListener<Data>({ key, listen, copySchema }: LiveSource<Data>, user
 
   if (copyOwner && copySchema) {
     void readCopy(copyOwner, key, copySchema()).then((copy) => {
-      const { data, problem } = current();
-      if (copy && data === undefined && problem?.reason !== 'forbidden') update(copy);
+      const { isLive, savedAt, problem } = current();
+      if (copy && !isLive && copy.savedAt > (savedAt ?? 0) && problem?.reason !== 'forbidden') update(copy);
     });
   }
   return { restart, stop };
