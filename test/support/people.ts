@@ -1,6 +1,7 @@
 import { accountSchema, userSchema, type Account, type User } from '@banquette/core/people/schema';
 import { searchTokens } from '@banquette/core/shared/text';
 import { callDev } from '../../dev/run/functions';
+import { derivedId } from '../../functions/src/kernel/ids';
 import { adminAuth, adminDb, uniqueId } from './admin';
 import { aVisitor } from './client';
 import { START } from './clock';
@@ -27,15 +28,14 @@ export async function aPerson(options: PersonOptions = {}) {
     ...options,
   } satisfies Account);
 
+  const batch = adminDb.batch();
+  batch.set(adminDb.doc(`users/${uid}`), user).set(adminDb.doc(`users/${uid}/private/account`), account);
+  for (const contact of [account.email, account.phone]) {
+    if (contact) batch.set(adminDb.doc(`contacts/${derivedId(contact)}`), { userId: uid });
+  }
+
   const client = aVisitor();
-  await Promise.all([
-    adminAuth.createCustomToken(uid).then(client.signIn),
-    adminDb
-      .batch()
-      .set(adminDb.doc(`users/${uid}`), user)
-      .set(adminDb.doc(`users/${uid}/private/account`), account)
-      .commit(),
-  ]);
+  await Promise.all([adminAuth.createCustomToken(uid).then(client.signIn), batch.commit()]);
   return { ...client, uid, displayName, email: account.email ?? '' };
 }
 
