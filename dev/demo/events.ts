@@ -68,11 +68,14 @@ async function seedEvent(context: Context, { venue, palette }: DemoVenue, bill: 
 
 export async function seedEvents(context: Context, venues: DemoVenue[]): Promise<void> {
   const billsAt = new Map(Object.entries(bills));
-  await Promise.all(
+  const seeded = await Promise.all(
     venues.flatMap((demo) =>
-      (billsAt.get(demo.venue.id) ?? []).map(async (bill) => {
-        await sell(context, await seedEvent(context, demo, bill), bill.sold ?? 0);
-      }),
+      (billsAt.get(demo.venue.id) ?? []).map(async (bill) => ({
+        event: await seedEvent(context, demo, bill),
+        sold: bill.sold ?? 0,
+      })),
     ),
   );
+  // One event after another, because a buyer's new hold releases their last.
+  for (const { event, sold } of seeded) await sell(context, event, sold);
 }
