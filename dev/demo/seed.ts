@@ -13,6 +13,7 @@ import { seedHistory } from './history';
 import { demoLogins, demoOwner, type DemoLogin } from './logins';
 import { seedMenus } from './menu';
 import { regulars } from './regulars';
+import { seedSocial } from './social';
 import { seedVenues } from './venues';
 
 const MAIN_PATH: (CallName | 'photo')[] = [
@@ -55,7 +56,7 @@ async function seedDemo(context: Context): Promise<void> {
   const venues = await seedVenues(context);
   await seedMenus(context, venues);
   await seedEvents(context, venues);
-  await seedHistory(context, venues);
+  await seedSocial(context, await seedHistory(context, venues));
 }
 
 async function main(): Promise<void> {

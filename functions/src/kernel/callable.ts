@@ -20,8 +20,17 @@ function venueOf(input: object): string {
   return venueId && !another ? venueId : refuse('not-allowed');
 }
 
+/** Half of an emoji, as left by cutting text in the wrong place. Firestore cannot store one. */
+function hasBrokenCharacter(value: unknown): boolean {
+  if (typeof value === 'string') return /\p{Surrogate}/u.test(value);
+  return typeof value === 'object' && value !== null && Object.values(value).some(hasBrokenCharacter);
+}
+
 function parse(spec: CallSpec, data: unknown): object {
   const parsed = spec.input.safeParse(data ?? {});
+  if (hasBrokenCharacter(parsed.data)) {
+    refuse('invalid-input', { message: 'The text holds a broken character. Delete it and try again.' });
+  }
   if (parsed.success) return parsed.data;
   const [issue] = parsed.error.issues;
   return refuse('invalid-input', { field: issue?.path.join('.').slice(0, 200), message: issue?.message });

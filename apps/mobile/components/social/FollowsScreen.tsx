@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
 import { BarHeader } from '@/components/ui/BarHeader';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
@@ -15,11 +15,11 @@ const SIDES: { value: FollowSide; label: string }[] = [
 ];
 
 export function FollowsScreen(): ReactElement {
-  const [side, setSide] = useState<FollowSide>('following');
+  const side = useLocalSearchParams().list === 'followers' ? 'followers' : 'following';
   const following = side === 'following';
   return (
     <Screen scroll={false} header={<BarHeader title="People" back="/profile" />}>
-      <Segments label="People" options={SIDES} value={side} onChange={setSide} />
+      <Segments label="People" options={SIDES} value={side} onChange={(list) => router.setParams({ list })} />
       <PagedList
         query={useFollows(side)}
         renderItem={(follow) => <PersonRowById userId={following ? follow.followeeId : follow.followerId} />}

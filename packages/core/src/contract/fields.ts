@@ -33,9 +33,12 @@ export const centsSchema = z
 /** Relative to the address of the functions, so that stored data names no host. */
 export const photoUrlSchema = z.string().regex(/^photo\/[\w-]{1,120}$/, 'That is not an uploaded photo.');
 
-/** Trimmed text that may be empty. */
+/** Trimmed text that may be empty. An emoji counts as two, as it does in the security rules; zod counts one. */
 export function text(max: number): z.ZodString {
-  return z.string().trim().max(max, `Use at most ${max} characters.`);
+  return z
+    .string()
+    .trim()
+    .refine((value) => value.length <= max, `Use at most ${max} characters.`);
 }
 
 export function requiredText(max: number, whenEmpty: string): z.ZodString {

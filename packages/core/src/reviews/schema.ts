@@ -1,14 +1,12 @@
 import { z } from 'zod';
+import { text } from '../contract/fields';
 
 export const MAX_REVIEW_LENGTH = 1000;
 
 /** The part of a review that its author chooses. firestore.rules holds it to the same limits. */
 export const opinionSchema = z.object({
   stars: z.int().min(1, 'Choose one to five stars.').max(5, 'Choose one to five stars.'),
-  text: z
-    .string()
-    .trim()
-    .refine((text) => text.length <= MAX_REVIEW_LENGTH, 'Use at most 1,000 characters.'),
+  text: text(MAX_REVIEW_LENGTH),
 });
 export type Opinion = z.infer<typeof opinionSchema>;
 
