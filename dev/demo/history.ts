@@ -46,7 +46,7 @@ function writeDeposit(work: Work, reservation: Reservation): void {
     currency,
     status: 'succeeded',
     methodToken: 'test_ok',
-    refunds: refunds.map(() => ({ key: id, amountCents, status: 'succeeded' })),
+    refunds: refunds.map(() => ({ key: id, amountCents, status: 'succeeded' as const })),
   });
   work.set(payments().doc(id), {
     id,
