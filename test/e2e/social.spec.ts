@@ -1,5 +1,5 @@
 import { aBooking, aPerson, aPlatformAdmin, aVenue, setClock, sweep, uniqueId } from '../support';
-import { expect, expectAccessible, screenshot, signIn, test } from '../support/browser';
+import { expect, expectAccessible, signIn, test } from '../support/browser';
 import { aReview } from '../support/social';
 
 test('acceptance check 10: without a completed reservation there is no review button; with one, a review moves the rating', async ({
@@ -24,7 +24,6 @@ test('acceptance check 10: without a completed reservation there is no review bu
   await page.getByRole('radio', { name: '4 stars' }).click();
   await page.getByLabel('In your words').fill('A very good night.');
   await expectAccessible(page);
-  await screenshot(page, 'review');
   await page.getByRole('button', { name: 'Post review' }).click();
   await expect(page.getByRole('group', { name: 'Rated 4.5 in 2 reviews' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Edit your review' })).toBeVisible();
@@ -76,5 +75,4 @@ test('a guest finds a friend, follows them to a venue, bookmarks it, then report
   await page.goto('/admin/reports');
   await expect(page.getByText(name)).toBeVisible();
   await expectAccessible(page);
-  await screenshot(page, 'reports');
 });

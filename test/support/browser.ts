@@ -1,4 +1,3 @@
-import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import {
   test as base,
@@ -7,7 +6,6 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import { ROOT } from '../../dev/run/settings';
 import { setClock, START } from './clock';
 import { limitWorkers } from './workers';
 
@@ -68,9 +66,7 @@ export async function expectAccessible(page: Page) {
   }).toPass({ timeout: 30_000 });
 }
 
-/** Saves `screenshots/<name>-<width>x<height>.png`. */
-export async function screenshot(page: Page, name: string) {
-  const size = page.viewportSize();
-  const file = path.join(ROOT, 'screenshots', `${name}-${size?.width}x${size?.height}.png`);
-  await page.screenshot({ path: file, animations: 'disabled' });
-}
+export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
+
+/** A tile, a line of a bill or a guest, by the words that a screen reader gives it. */
+export const figure = (page: Page, name: string) => page.getByRole('group', { name });

@@ -32,8 +32,6 @@ export function aVisitor() {
   };
 }
 
-export type Client = ReturnType<typeof aVisitor>;
-
 /** All that the server said of a refusal. A call that succeeds, or fails with no named reason, throws. */
 export function refusalDetailsOf(call: Promise<unknown>) {
   return call.then(

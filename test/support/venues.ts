@@ -113,3 +113,10 @@ export async function aMember(venue: { id: string }, role: Role, options: Person
   await adminDb.doc(`roles/${roleId(venue.id, person.uid)}`).set(venueRoleSchema.parse(membership));
   return person;
 }
+
+/** A venue that the server has seen change, and so has put in its lists if it is published. */
+export async function aListedVenue(options: VenueOptions = {}) {
+  const venue = await aVenue({ ...options, dressCode: '' });
+  await venue.admin.call('updateVenue', { venueId: venue.id, dressCode: 'Smart' });
+  return venue;
+}

@@ -15,7 +15,11 @@ export function tableHeading({
   };
 }
 
-export function eventHeading({ event, venue, date }: Ticket): TicketHeading {
+export function eventHeading({
+  event,
+  venue,
+  date,
+}: Pick<Ticket, 'event' | 'venue' | 'date'>): TicketHeading {
   return {
     photoUrl: event.flyerUrl ?? venue.photoUrl,
     eyebrow: nightAndTime(date, event.startsAt, venue.timeZone),

@@ -41,7 +41,6 @@ function BookingRow({
   const expected = (state === 'due' || state === 'late') && isDoorOpen(booking, venue, now);
   return (
     <>
-      {' '}
       <DoorRow
         time={shortTime(booking.arriveAt, venue.timeZone)}
         name={partyName(booking)}

@@ -4,6 +4,7 @@ import { formatCount, formatHours } from '@banquette/core/shared/format';
 import type { Venue } from '@banquette/core/venues/schema';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { VenueMenu } from '@/components/menu/VenueMenu';
 import { Banner } from '@/components/ui/Banner';
 import { Section } from '@/components/ui/Section';
 import { Tag } from '@/components/ui/Tag';
@@ -51,6 +52,7 @@ export function VenueDetails({ venue, preview }: { venue: Venue; preview?: boole
           <EventRail atVenue events={events.items} tonight={tonight} onEndReached={events.loadMore} />
         </Section>
       )}
+      <VenueMenu venue={venue} />
       <Whereabouts venue={venue} />
     </>
   );

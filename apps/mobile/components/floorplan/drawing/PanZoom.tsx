@@ -36,6 +36,11 @@ const SMALL_SCALE = 0.75;
 /** Below this scale, a chosen table is also brought closer. */
 const TINY_SCALE = 0.6;
 
+function stamp(time: SharedValue<number>): void {
+  'worklet';
+  time.set(Date.now());
+}
+
 export function PanZoom({ stage, home, focus, children }: PanZoomProps): ReactElement {
   const start = framing(home ?? stage.room, stage);
   const camera = useSharedValue(start);
@@ -47,7 +52,10 @@ export function PanZoom({ stage, home, focus, children }: PanZoomProps): ReactEl
 
   // Set by what zooms, and not by watching the camera, which also moves when the window changes size.
   const noteZoom = (scale: number): void => setZoomedIn(scale > start.scale + 0.01);
-  const glideTo = (next: Camera): void => camera.set(withTiming({ ...next }, { duration: durations.base }));
+  const glideTo = (next: Camera): void =>
+    camera.set(
+      withTiming({ ...next }, { duration: durations.base }, () => scheduleOnRN(noteZoom, next.scale)),
+    );
 
   const settle = useEffectEvent(() => {
     const rest = roaming ? keepInRoom(camera.get(), stage) : start;
@@ -58,7 +66,6 @@ export function PanZoom({ stage, home, focus, children }: PanZoomProps): ReactEl
     };
     const tooSmall = rest.scale < TINY_SCALE && !home;
     const near = tooSmall ? zoomAbout(rest, centre, READABLE_SCALE / rest.scale, stage) : rest;
-    noteZoom(near.scale);
     glideTo(revealing(near, grow(focus, FOCUS_MARGIN), stage));
   });
   const scene = JSON.stringify([stage, focus]);
@@ -78,7 +85,7 @@ export function PanZoom({ stage, home, focus, children }: PanZoomProps): ReactEl
       const { x, y, scale } = camera.get();
       camera.set(keepInRoom({ x: x + changeX, y: y + changeY, scale }, stage));
     })
-    .onEnd(() => draggedAt.set(Date.now()));
+    .onEnd(() => stamp(draggedAt));
   const pinch = Gesture.Pinch()
     .onChange(({ focalX, focalY, scaleChange }) => {
       camera.set(zoomAbout(camera.get(), { x: focalX, y: focalY }, scaleChange, stage));
@@ -92,9 +99,7 @@ export function PanZoom({ stage, home, focus, children }: PanZoomProps): ReactEl
 
   const toggleZoom = (): void => {
     const middle = { x: stage.width / 2, y: stage.height / 2 };
-    const next = roaming ? start : zoomAbout(start, middle, 1 / start.scale, stage);
-    noteZoom(next.scale);
-    glideTo(next);
+    glideTo(roaming ? start : zoomAbout(start, middle, 1 / start.scale, stage));
   };
 
   const { room } = stage;
