@@ -8,13 +8,12 @@ export default defineConfig({
   workers: 1,
   forbidOnly: !!process.env.CI,
   reporter: 'list',
-  // The emulator starts a process for each function on its first call, which takes seconds.
-  timeout: 180_000,
-  expect: { timeout: 20_000 },
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
   use: {
     ...contextOptions,
     launchOptions: launchOptions(),
-    actionTimeout: 30_000,
+    actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },
 });

@@ -1,7 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
-// The emulator starts a process for each function on its first call, which takes seconds.
 const onEmulators = { testTimeout: 120_000, hookTimeout: 120_000, expect: { poll: { timeout: 30_000 } } };
 
 // The dev clock is shared, so files that call functions take turns.

@@ -11,7 +11,7 @@ const functionsPort = process.env.EXPO_PUBLIC_FUNCTIONS_PORT ?? '5001';
 
 export const emulators = connectFirebase(
   { projectId: PROJECT_ID, apiKey: 'emulator' },
-  `http://${host}:${functionsPort}/${PROJECT_ID}/${REGION}`,
+  `http://${host}:${functionsPort}/${PROJECT_ID}/${REGION}/gateway`,
 );
 connectAuthEmulator(emulators.auth, `http://${host}:${authPort}`, { disableWarnings: true });
 connectFirestoreEmulator(emulators.db, host, Number(firestorePort));

@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
@@ -7,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '@/App';
 import { serverNow } from '@/lib/clock';
 import { colors } from '@/lib/design/tokens';
+import { queryClient } from '@/lib/query-client';
 import { googleMap } from '@/lib/services/google-map';
 import type { Services } from '@/lib/services/services';
 import { usePanelShown } from './browser-tests';
@@ -36,7 +38,7 @@ function DevApp(): ReactNode {
     <SafeAreaProvider style={{ backgroundColor: colors.page }}>
       <App services={services} />
       <TestPaymentSheet />
-      {panelShown && <DevPanel push={push} />}
+      <QueryClientProvider client={queryClient}>{panelShown && <DevPanel push={push} />}</QueryClientProvider>
     </SafeAreaProvider>
   );
 }

@@ -1,6 +1,6 @@
 import '../functions/src/environment';
 import { parseArgs } from 'node:util';
-import type { CallName } from '@banquette/core/contract';
+
 import { initializeApp } from 'firebase-admin/app';
 import { createAccount } from '../../functions/src/auth/accounts';
 import { createContext } from '../../functions/src/createFunctions';
@@ -8,6 +8,7 @@ import { accountOf } from '../../functions/src/kernel/collections';
 import type { Context } from '../../functions/src/kernel/context';
 import { transact } from '../../functions/src/kernel/transact';
 import { standIns } from '../functions/src/services';
+import { callDev } from '../run/functions';
 import { seedEvents } from './events';
 import { seedHistory } from './history';
 import { demoLogins, demoOwner, type DemoLogin } from './logins';
@@ -16,26 +17,9 @@ import { regulars } from './regulars';
 import { seedSocial } from './social';
 import { seedVenues } from './venues';
 
-const MAIN_PATH: (CallName | 'photo')[] = [
-  'serverTime',
-  'photo',
-  'requestCode',
-  'verifyCode',
-  'holdTable',
-  'startPayment',
-  'confirmPayment',
-];
-
-/** The emulator starts a function's process on its first request, even one that it then refuses. */
-async function warmMainPath(): Promise<void> {
-  for (const name of MAIN_PATH) {
-    const response = await fetch(`${process.env.BANQUETTE_FUNCTIONS_URL}/${name}`, {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify({ data: {} }),
-    });
-    await response.text();
-  }
+/** The emulator starts a process for each call that finds none idle, so a few at once warm that many. */
+function warmWorkers(): Promise<unknown> {
+  return Promise.all([1, 2, 3].map(() => callDev('devMessages')));
 }
 
 function seedLogins(context: Context, logins: Omit<DemoLogin, 'label'>[]): Promise<void> {
@@ -65,7 +49,7 @@ async function main(): Promise<void> {
   const context = createContext(standIns);
   await Promise.all([
     values.empty ? seedLogins(context, [demoLogins.platformAdmin]) : seedDemo(context),
-    warmMainPath(),
+    warmWorkers(),
   ]);
 }
 

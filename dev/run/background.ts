@@ -6,7 +6,7 @@ import { parseArgs } from 'node:util';
 import { emulatorLog } from './emulator-log';
 import { refreshFunctions } from './functions';
 import { runCommand, untilStopped, waitFor } from './processes';
-import { appUrl, singleProcess, stackFolder } from './settings';
+import { appUrl, stackFolder } from './settings';
 import { runningStack, seed, startStack, TEST_PARALLEL } from './stack';
 import { exportWeb, serveWeb } from './web';
 
@@ -15,7 +15,7 @@ const USAGE = 'Usage: npm run stack -- up [--web] [--demo | --empty] | status | 
 /** The detached process that owns the stack. */
 async function hold(): Promise<void> {
   await startStack({
-    parallel: singleProcess ? 1 : TEST_PARALLEL,
+    parallel: TEST_PARALLEL,
     background: true,
     countReads: true,
     alongside: serveWeb,

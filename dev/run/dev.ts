@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { callDev, watchFunctions } from './functions';
 import { runCommand } from './processes';
-import { appUrl, LOOPBACK, ports, singleProcess } from './settings';
+import { appUrl, LOOPBACK, ports } from './settings';
 import { startStack } from './stack';
 import { startDevServer } from './web';
 
@@ -22,7 +22,7 @@ runCommand(async () => {
   const lanAddress = values.lan ? findLanAddress() : null;
 
   await startStack({
-    parallel: singleProcess ? 1 : Number(process.env.FUNCTIONS_EMULATOR_PARALLEL ?? 4),
+    parallel: Number(process.env.FUNCTIONS_EMULATOR_PARALLEL ?? 4),
     host: lanAddress ? '0.0.0.0' : LOOPBACK,
     echo: true,
     data: values.empty ? 'empty' : 'demo',

@@ -8,7 +8,7 @@ import { dependOn, start } from './processes';
 import { LOOPBACK, portOffset, ports, PROJECT_ID, ROOT, stackFolder } from './settings';
 
 export interface EmulatorOptions {
-  /** How many calls may run at once, each in a process of its own. At 1, all functions share one process. */
+  /** How many calls may run at once, each in a process of its own. */
   parallel: number;
   /** Where Auth, Firestore and Functions listen. */
   host?: string;
@@ -55,7 +55,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<ChildPro
   });
 
   const args = ['--config', config, '--project', PROJECT_ID, '--only', 'auth,firestore,functions'];
-  if (parallel === 1) args.push('--inspect-functions', String(ports.inspector));
+
   const emulators = start('firebase', ['emulators:start', ...args], {
     cwd: stackFolder,
     stdio: ['ignore', 'pipe', 'pipe'],
@@ -71,7 +71,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<ChildPro
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
       ...(options.countReads && countingEnv),
       // Left alone, the JVM grows to a quarter of the machine's memory.
-      JAVA_TOOL_OPTIONS: `-Xms128m -Xmx${parallel === 1 ? 1 : 2}g ${process.env.JAVA_TOOL_OPTIONS ?? ''}`,
+      JAVA_TOOL_OPTIONS: `-Xms128m -Xmx2g ${process.env.JAVA_TOOL_OPTIONS ?? ''}`,
     },
   });
   recordLog(emulators, echo);

@@ -31,23 +31,13 @@ export async function watchFunctions(): Promise<void> {
   await (await context(options)).watch();
 }
 
-async function waitForReload(from: number): Promise<void> {
-  await waitForLog('Loaded functions definitions', from);
-  // The emulator prints that line just before it retires the old workers.
-  await sleep(500);
-}
-
 /** Brings the running emulator up to date with the source. */
 export async function refreshFunctions(): Promise<void> {
   const from = endOfLog();
-  if (await buildFunctions()) await waitForReload(from);
-}
-
-/** The emulator keeps every worker that it ever started, until the bundle is written again. */
-export async function dropIdleWorkers(): Promise<void> {
-  const from = endOfLog();
-  writeFileSync(bundle, readFileSync(bundle));
-  await waitForReload(from);
+  if (!(await buildFunctions())) return;
+  await waitForLog('Loaded functions definitions', from);
+  // The emulator prints that line just before it retires the old workers.
+  await sleep(500);
 }
 
 /** Calls one of the dev entry's own functions, which need nobody signed in. */

@@ -9,9 +9,6 @@ export const LOOPBACK = '127.0.0.1';
 const localSettings = path.join(ROOT, '.env.local');
 if (existsSync(localSettings)) process.loadEnvFile(localSettings);
 
-/** Runs every function in one process, a call at a time: far less memory, and a debugger can attach. */
-export const singleProcess = process.env.BANQUETTE_SINGLE_PROCESS === '1';
-
 /** Added to every port, so that several checkouts can run side by side. */
 export const portOffset = Number(process.env.BANQUETTE_PORT_OFFSET ?? 0);
 
@@ -34,11 +31,10 @@ export const ports = {
   logging: emulators.logging.port + portOffset,
   eventarc: emulators.eventarc.port + portOffset,
   tasks: emulators.tasks.port + portOffset,
-  inspector: 9229 + portOffset,
 };
 
 export const appUrl = `http://${LOOPBACK}:${ports.app}`;
-export const functionsUrl = `http://${LOOPBACK}:${ports.functions}/${PROJECT_ID}/us-central1`;
+export const functionsUrl = `http://${LOOPBACK}:${ports.functions}/${PROJECT_ID}/us-central1/gateway`;
 
 /** This stack's logs and caches. */
 export const stackFolder = path.join(ROOT, '.cache', `stack-${portOffset}`);
@@ -48,6 +44,5 @@ export const emulatorEnv = {
   GCLOUD_PROJECT: PROJECT_ID,
   FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${ports.firestore}`,
   FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${ports.auth}`,
-  BANQUETTE_FUNCTIONS_URL: functionsUrl,
   METADATA_SERVER_DETECTION: 'none',
 };

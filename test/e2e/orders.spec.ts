@@ -1,6 +1,16 @@
 import type { Page } from '@playwright/test';
 import { aMember, aPerson, setClock, sweep } from '../support';
-import { button, expect, expectAccessible, figure, PHONE, signIn, TABLET, test } from '../support/browser';
+import {
+  button,
+  expect,
+  expectAccessible,
+  figure,
+  loseAnswersOf,
+  PHONE,
+  signIn,
+  TABLET,
+  test,
+} from '../support/browser';
 import { aSeatedParty, readOrders } from '../support/tabs';
 
 async function add(page: Page, ...items: string[]) {
@@ -90,11 +100,7 @@ test('an order counts once when the connection drops in the middle and Send is d
   await button(page, 'Table T1').click();
   await add(page, 'Vodka');
 
-  // The server places the order, and its answer is lost.
-  await page.route('**/placeOrder', async (route) => {
-    await route.fetch();
-    await route.abort('connectionreset');
-  });
+  await loseAnswersOf(page, 'placeOrder');
   await button(page, 'Send $300').dblclick();
   await expect(page.getByText('Not confirmed')).toBeVisible();
   await page.unroute('**/placeOrder');

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { DAY, HOUR, MINUTE } from '@banquette/core/shared/dates';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { functionsUrl } from '../../dev/run/settings';
 import { derivedId } from '../../functions/src/kernel/ids';
 import {
   aVisitor,
@@ -29,6 +30,18 @@ async function signIn(contact: string, displayName?: string) {
   const { token } = await verify(contact, await codeFor(contact), displayName);
   return { ...client, uid: await client.signIn(token) };
 }
+
+it('signs in at the addresses that the functions have when deployed, with no gateway', async () => {
+  const [client, contact] = [aVisitor({ address: functionsUrl.replace('/gateway', '') }), anEmail()];
+  await client.call('requestCode', { contact });
+  const { token } = await client.call('verifyCode', {
+    contact,
+    code: await lastCode(contact),
+    displayName: 'Jo',
+  });
+  await client.signIn(token);
+  expect(await client.call('previewDeletion', {})).toEqual({ bookings: [], tickets: [], soleAdminOf: [] });
+});
 
 async function mistype(contact: string, code: string, times: number) {
   for (let tries = 0; tries < times; tries++) {

@@ -33,7 +33,7 @@ it('gives an existing account the role at once, yet lists it like any invitation
   await known.call('acceptRole', { venueId: venue.id });
   expect(await listOf(venue)).toMatchObject({
     members: [{ role: 'admin' }, { displayName: 'Jo Tanaka', role: 'manager' }],
-    invited: [],
+    invited: [{ email: unknown }],
   });
 });
 

@@ -40,6 +40,7 @@ const project = (platform) => ({
 module.exports = {
   rootDir,
   projects: ['ios', 'android'].map(project),
+  globalSetup: '<rootDir>/test/phone/before-all.js',
   maxWorkers: 2,
   // The first test of a run waits for the whole app to be compiled.
   testTimeout: 300_000,

@@ -1,6 +1,3 @@
-import { execFileSync } from 'node:child_process';
-
-import path from 'node:path';
 import { afterAll, beforeAll, describe, expect, jest, test } from '@jest/globals';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { renderRouter, screen, waitFor } from 'expo-router/testing-library';
@@ -41,7 +38,7 @@ function Providers({ children }: { children: ReactNode }) {
   );
 }
 
-let world: World;
+const world: World = JSON.parse(process.env.BANQUETTE_WORLD);
 
 async function expectToRender(route: string, window = PHONE) {
   const logged = jest
@@ -70,11 +67,6 @@ async function expectToRender(route: string, window = PHONE) {
   // Listeners answer when they will, which React reports as an update outside `act`.
   expect(logged.mock.calls.filter(([message]) => !String(message).includes('act('))).toEqual([]);
 }
-
-beforeAll(() => {
-  const script = path.join(__dirname, 'world.ts');
-  world = JSON.parse(execFileSync(process.execPath, ['--import', 'tsx', script], { encoding: 'utf8' }));
-});
 
 afterAll(async () => {
   queryClient.clear();

@@ -4,7 +4,7 @@ import { LAYERS, runLayer, type Tally } from './layers';
 import { prepareStack } from './stack';
 
 runCommand(async () => {
-  await prepareStack({ browser: true, races: true });
+  await prepareStack({ browser: true });
 
   const total: Tally = { passed: 0, failed: 0 };
   const summary: Record<string, Tally & { seconds: number }> = {};

@@ -4,6 +4,6 @@ import { prepareStack } from './stack';
 
 runCommand(async () => {
   const [layer, ...args] = process.argv.slice(2) as [Layer, ...string[]];
-  await prepareStack({ browser: layer === 'e2e', races: layer === 'races' });
+  await prepareStack({ browser: layer === 'e2e' });
   if ((await runLayer(layer, args)).failed) process.exitCode = 1;
 });

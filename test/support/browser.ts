@@ -7,11 +7,10 @@ import {
   type Page,
 } from '@playwright/test';
 import { setClock, START } from './clock';
-import { limitWorkers } from './workers';
 
 export { expect };
 export { launchOptions, PHONE, TABLET } from './chromium';
-export { signIn } from './sign-in';
+export { open, signIn } from './sign-in';
 
 interface Fixtures {
   /** Uncaught errors from every page. Any that are left at the end fail the test. */
@@ -25,7 +24,6 @@ export const test = base.extend<Fixtures>({
   freshStart: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
-      await limitWorkers();
       await setClock(START);
       await provide();
     },
@@ -64,6 +62,14 @@ export async function expectAccessible(page: Page) {
       .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
     expect(serious).toEqual([]);
   }).toPass({ timeout: 30_000 });
+}
+
+/** From now on the server does what a call asks, and its answer never arrives. */
+export async function loseAnswersOf(page: Page, call: string) {
+  await page.route(`**/${call}`, async (route) => {
+    await route.fetch();
+    await route.abort('connectionreset');
+  });
 }
 
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });

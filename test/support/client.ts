@@ -2,22 +2,21 @@ import type { CallInput, CallName, CallOutput, RefusalDetails } from '@banquette
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, getAuth, signInWithCustomToken } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
-import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
-import { LOOPBACK, ports, PROJECT_ID } from '../../dev/run/settings';
+import { getFunctions, httpsCallableFromURL } from 'firebase/functions';
+import { functionsUrl, LOOPBACK, ports, PROJECT_ID } from '../../dev/run/settings';
 import { uniqueId } from './admin';
 
 /** Someone with the real client SDK who has not signed in. */
-export function aVisitor() {
+export function aVisitor({ address = functionsUrl } = {}) {
   const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'emulator' }, uniqueId('client'));
   const auth = getAuth(app);
   const db = getFirestore(app);
   const functions = getFunctions(app);
   connectAuthEmulator(auth, `http://${LOOPBACK}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(db, LOOPBACK, ports.firestore);
-  connectFunctionsEmulator(functions, LOOPBACK, ports.functions);
 
   const callUnchecked = async (name: string, input: unknown) =>
-    (await httpsCallable(functions, name)(input)).data;
+    (await httpsCallableFromURL(functions, `${address}/${name}`)(input)).data;
 
   return {
     auth,

@@ -14,3 +14,8 @@ export async function signIn(page: Page, person: { uid: string }) {
     await adminAuth.createCustomToken(person.uid),
   );
 }
+
+export async function open(page: Page, person: { uid: string }, url: string) {
+  await signIn(page, person);
+  await page.goto(url);
+}

@@ -30,9 +30,11 @@ export async function transact<T>(context: Context, body: (work: Work) => Promis
       if (effects.length > 0) await runEffects(context, effects);
       return result;
     } catch (error) {
-      const { code } = error as { code: GrpcStatus };
+      const { code, message } = error as { code: GrpcStatus; message: string };
       if (code === GrpcStatus.ABORTED) break;
-      if (!committing || !CHANGED.includes(code)) throw error;
+      // The SDK sends a read that lost a deadlock again, and is then told that its transaction has closed.
+      const closed = code === GrpcStatus.INVALID_ARGUMENT && /transaction/i.test(message);
+      if (!closed && !(committing && CHANGED.includes(code))) throw error;
       // The first loss usually has its answer in the new value. Later ones spread out.
       if (tries > 0) await sleep(Math.random() * Math.min(LONGEST_PAUSE_MS, 20 * 2 ** tries));
     }

@@ -1,13 +1,8 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
-/** Leaves Checkout for what was bought. The steps that led there are done, so Back then leads to Bookings. */
+/** Puts what was bought in the place of the screen that led to it, so that Back skips a step that is done. */
 export function OpenBooking({ path }: { path: string }): null {
-  useFocusEffect(
-    useCallback(() => {
-      router.dismissTo('/bookings');
-      router.push(path);
-    }, [path]),
-  );
+  useFocusEffect(useCallback(() => router.dismissTo(path), [path]));
   return null;
 }

@@ -24,7 +24,7 @@ export function TicketFrame({
   const uri = usePhotoUri();
   return (
     <View className="overflow-hidden rounded-card border border-hairline bg-raised">
-      <Photo uri={uri(photoUrl)} scrim className="min-h-32 justify-end px-5 pb-3 pt-16 wide:min-h-44">
+      <Photo uri={uri(photoUrl)} scrim="deep" className="min-h-32 justify-end px-5 pb-3 pt-16 wide:min-h-44">
         <Text variant="eyebrow">{eyebrow}</Text>
         <View className="flex-row flex-wrap items-end justify-between gap-x-3 gap-y-1">
           <Text variant="poster" maxFontSizeMultiplier={1.3} className="shrink text-[26px] leading-[30px]">

@@ -21,7 +21,8 @@ export function eventHeading({
   date,
 }: Pick<Ticket, 'event' | 'venue' | 'date'>): TicketHeading {
   return {
-    photoUrl: event.flyerUrl ?? venue.photoUrl,
+    // The header is a strip, which would cut through the words on a flyer.
+    photoUrl: venue.photoUrl ?? event.flyerUrl,
     eyebrow: nightAndTime(date, event.startsAt, venue.timeZone),
     title: event.title,
   };

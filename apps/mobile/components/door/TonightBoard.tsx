@@ -157,11 +157,9 @@ export function TonightBoard({
   return (
     <View className="flex-1 gap-4 pt-1">
       {figures}
+      {filters}
       <View className="flex-1 flex-row gap-4">
-        <View className="flex-[11] gap-3">
-          {filters}
-          {timeline}
-        </View>
+        <View className="flex-[11]">{timeline}</View>
         <View className="flex-[10]" style={{ marginBottom }}>
           {panel ?? floor}
         </View>

@@ -69,7 +69,7 @@ export function ReviewForm({
       }
     >
       <Card className="overflow-hidden p-0">
-        <Photo scrim uri={uri(reservation.venue.photoUrl)} className="min-h-36 justify-end p-5">
+        <Photo scrim="deep" uri={uri(reservation.venue.photoUrl)} className="min-h-36 justify-end p-5">
           <Text variant="eyebrow">{`${formatDate(reservation.date)} · Table ${reservation.tableName}`}</Text>
           <Text variant="heading">{reservation.venue.name}</Text>
         </Photo>

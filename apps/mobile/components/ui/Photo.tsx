@@ -9,8 +9,8 @@ interface PhotoProps {
   uri: string | null | undefined;
   /** Left out where the text around it says the same. */
   label?: string;
-  /** Darkens the lower part, for text on top. */
-  scrim?: boolean;
+  /** Darkens the lower part, for text on top. `deep` is for a strip whose text reaches half way up. */
+  scrim?: boolean | 'deep';
   children?: ReactNode;
   className?: string;
   style?: StyleProp<ViewStyle>;
@@ -42,7 +42,7 @@ export function Photo({ uri, label, scrim, children, className, style }: PhotoPr
         {scrim && (
           <LinearGradient
             colors={gradients.scrim}
-            locations={[0.3, 0.6, 1]}
+            locations={scrim === 'deep' ? [0, 0.3, 0.75] : [0.3, 0.6, 1]}
             style={StyleSheet.absoluteFill}
           />
         )}

@@ -1,8 +1,9 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
-import { Platform } from 'react-native';
+
 import { confirmDiscard } from './confirm';
+import { guardWindow } from './guardWindow';
 
 /**
  * Asks before a screen with unsaved work is left. Call the returned function to leave without the question,
@@ -17,12 +18,7 @@ export function useLeaveGuard(dirty: boolean): () => void {
     else void confirmDiscard().then((agreed) => agreed && navigation.dispatch(data.action));
   });
 
-  useEffect(() => {
-    if (!dirty || Platform.OS !== 'web') return;
-    const ask = (event: Event): void => event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return (): void => window.removeEventListener('beforeunload', ask);
-  }, [dirty]);
+  useEffect(() => (dirty ? guardWindow(confirmDiscard) : undefined), [dirty]);
 
   return (): void => {
     released.current = true;
