@@ -1,4 +1,3 @@
-import type { ChildProcess } from 'node:child_process';
 import { mkdtempSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -44,7 +43,7 @@ function writeConfig(host: string): string {
   return file;
 }
 
-export async function startEmulators(options: EmulatorOptions): Promise<ChildProcess> {
+export async function startEmulators(options: EmulatorOptions): Promise<void> {
   const { parallel, host = LOOPBACK, echo = false } = options;
   const config = writeConfig(host);
   writeFileSync(readsFile, '');
@@ -77,5 +76,4 @@ export async function startEmulators(options: EmulatorOptions): Promise<ChildPro
   recordLog(emulators, echo);
   dependOn(emulators, `The emulators stopped. See ${emulatorLog}`);
   await waitForLog(READY);
-  return emulators;
 }

@@ -5,12 +5,12 @@ import { build, context, type BuildOptions } from 'esbuild';
 import { endOfLog, waitForLog } from './emulator-log';
 import { functionsUrl, ROOT } from './settings';
 
-const bundle = path.join(ROOT, 'dev/functions/lib/index.js');
+export const devBundle = path.join(ROOT, 'dev/functions/lib/index.js');
 
 const options = {
   absWorkingDir: ROOT,
   entryPoints: ['dev/functions/src/index.ts'],
-  outfile: bundle,
+  outfile: devBundle,
   bundle: true,
   platform: 'node',
   target: 'node20',
@@ -21,9 +21,9 @@ const options = {
 export async function buildFunctions(): Promise<boolean> {
   const { outputFiles } = await build({ ...options, write: false, logLevel: 'silent' });
   const code = outputFiles.map((file) => file.text).join('');
-  if (existsSync(bundle) && readFileSync(bundle, 'utf8') === code) return false;
-  mkdirSync(path.dirname(bundle), { recursive: true });
-  writeFileSync(bundle, code);
+  if (existsSync(devBundle) && readFileSync(devBundle, 'utf8') === code) return false;
+  mkdirSync(path.dirname(devBundle), { recursive: true });
+  writeFileSync(devBundle, code);
   return true;
 }
 

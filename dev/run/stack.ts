@@ -17,7 +17,7 @@ interface StackOptions extends EmulatorOptions {
 
 export interface RunningStack {
   pid: number;
-  emulatorsPid: number | undefined;
+
   parallel: number;
   background: boolean;
 }
@@ -42,8 +42,8 @@ export async function startStack(options: StackOptions): Promise<void> {
   mkdirSync(stackFolder, { recursive: true });
 
   async function startBackEnd(): Promise<void> {
-    const emulators = await startEmulators(options);
-    const running: RunningStack = { pid: process.pid, emulatorsPid: emulators.pid, parallel, background };
+    await startEmulators(options);
+    const running: RunningStack = { pid: process.pid, parallel, background };
     writeFileSync(record, JSON.stringify(running));
     process.once('exit', () => rmSync(record, { force: true }));
     if (data) await seed(data);

@@ -1,4 +1,5 @@
-import { expect, expectAccessible, PHONE, signIn, TABLET, test } from '../support/browser';
+import { expect, expectAccessible, signIn, test } from '../support/browser';
+import { viewportFor } from '../support/chromium';
 import { SCREENS, urlOf } from '../support/routes';
 import { settled } from '../support/settled';
 import { makeWorld } from '../support/world';
@@ -14,7 +15,7 @@ test('every screen opens from its address, has no serious fault for axe, and fit
   for (const route of routes.filter((each) => each !== '/sign-in')) {
     await test.step(route, async () => {
       const url = urlOf(route, world.ids);
-      await page.setViewportSize(/^\/(ops|admin)/.test(route) ? TABLET : PHONE);
+      await page.setViewportSize(viewportFor(url));
       await page.goto(url);
       await settled(page);
       await expect(page).toHaveURL(url);

@@ -16,6 +16,11 @@ const SHIPPED_UNCOMPILED = [
   'internmap',
 ];
 
+const REAL_TIME = [
+  ...['Timeout', 'Interval', 'Immediate'].flatMap((timer) => [`set${timer}`, `clear${timer}`]),
+  ...['Date', 'performance', 'nextTick', 'queueMicrotask', 'requestAnimationFrame', 'cancelAnimationFrame'],
+];
+
 const project = (platform) => ({
   rootDir,
   preset: `jest-expo/${platform}`,
@@ -24,12 +29,15 @@ const project = (platform) => ({
   testEnvironment: '<rootDir>/test/phone/environment.js',
   resolver: '<rootDir>/test/phone/resolver.js',
   setupFiles: ['<rootDir>/test/phone/native-modules.js', '<rootDir>/test/phone/ports.ts'],
+  // The router's helper fakes the timers, and whatever Firebase schedules meanwhile would never run.
+  fakeTimers: { doNotFake: REAL_TIME },
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/apps/mobile/$1' },
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
       {
         configFile: path.join(rootDir, 'apps/mobile/babel.config.js'),
+        plugins: ['@babel/plugin-transform-dynamic-import'],
         caller: { name: 'metro', bundler: 'jest', platform },
       },
     ],

@@ -47,7 +47,7 @@ async function expectToRender(route: string, window = PHONE) {
     .mockImplementation(() => undefined);
   Dimensions.set({ window, screen: window });
   renderRouter(APP_FOLDER, { initialUrl: urlOf(route, world.ids), wrapper: Providers });
-  // The router's helper fakes the timers, but the emulators answer in real time.
+
   jest.useRealTimers();
 
   await waitFor(

@@ -5,6 +5,9 @@ import { appUrl } from '../../dev/run/settings';
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1194, height: 834 };
 
+/** The device that a screen is mostly used on. */
+export const viewportFor = (url: string) => (/^\/(ops|admin)/.test(url) ? TABLET : PHONE);
+
 // Not the venues' zone, so that a time shown in the device's zone fails a test.
 export const contextOptions = {
   baseURL: appUrl,

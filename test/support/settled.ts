@@ -1,17 +1,16 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-/** Waits until a screen has its content: a heading, and nothing that is still loading. */
-export async function settled(page: Page) {
-  const isLoading = () =>
-    !document.querySelector('[role=heading]') ||
-    !!document.querySelector('.skeleton') ||
-    [...document.images].some((image) => !image.complete && image.loading !== 'lazy');
-  let calmLooks = 0;
-  await expect
-    .poll(async () => (calmLooks = (await page.evaluate(isLoading)) ? 0 : calmLooks + 1), {
-      intervals: [100],
-      timeout: 30_000,
-      message: `${page.url()} is still loading`,
-    })
-    .toBeGreaterThan(2);
+/** Waits until a screen has a heading and nothing left loading. Gives that moment, by the page's own clock. */
+export function settled(page: Page) {
+  return page.evaluate(async () => {
+    const [CALM_MS, PATIENCE_MS] = [250, 30_000];
+    let readyAt = Infinity;
+    while (performance.now() - readyAt < CALM_MS) {
+      if (performance.now() > PATIENCE_MS) throw new Error(`${location.pathname} is still loading.`);
+      await new Promise(requestAnimationFrame);
+      const ready = document.querySelector('[role=heading]') && !document.querySelector('.skeleton');
+      readyAt = ready ? Math.min(readyAt, performance.now()) : Infinity;
+    }
+    return readyAt;
+  });
 }

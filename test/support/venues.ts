@@ -21,7 +21,7 @@ export interface TestVenue extends Venue {
   admin: Person;
 }
 
-function tableAt(venueId: string, index: number, options: Partial<Table>) {
+export function tableAt(venueId: string, index: number, options: Partial<Table>) {
   return tableSchema.parse({
     id: `${venueId}_t${index + 1}`,
     venueId,

@@ -13,11 +13,11 @@ const PRICES = { minSpendCents: 250_000_00, depositCents: 125_000_00 };
  * One person with every role, and something of theirs for each route to show. It is hard on a layout: names of
  * 60 characters, six-figure prices and no photos.
  */
-export async function makeWorld() {
+export async function makeWorld(city = 'austin') {
   await setClock(START);
   const venue = await aListedVenue({
     name: sixty('Club'),
-    city: 'austin',
+    city,
     tables: Array(4).fill(PRICES),
     menuCategories: ['Bottles'],
     servicePercent: 20,
