@@ -10,7 +10,9 @@ import { aReview } from '../support/social';
 
 const stored = (venue) => () => readDoc(`venues/${venue.id}`);
 const activityAt = (venue) =>
-  readDocs(adminDb.collection('activity').where('venueId', '==', venue.id).where('type', '==', 'reviewed'));
+  readDocs(adminDb.collection('activity').where('venueId', '==', venue.id)).then((rows) =>
+    rows.filter(({ type }) => type === 'reviewed'),
+  );
 
 test('the rating follows every write, edit and deletion', async () => {
   const venue = await aVenue({ tables: 3 });

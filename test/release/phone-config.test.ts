@@ -35,7 +35,10 @@ test('it has its own name, ids, icon and splash, and runs on tablets', async () 
 });
 
 test('iOS asks only for what the app uses, in our own words', () => {
-  const asked = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
+  // The development launcher adds this one, with a build step that strips it from a release.
+  const { NSLocalNetworkUsageDescription, ...shipped } = ios.infoPlist;
+  expect(NSLocalNetworkUsageDescription).toContain('Expo Dev Launcher');
+  const asked = Object.entries(shipped).filter(([key]) => key.endsWith('UsageDescription'));
   expect(asked.map(([key]) => key.replace(/^NS|UsageDescription$/g, '')).sort()).toEqual([
     'Calendars',
     'CalendarsWriteOnlyAccess',

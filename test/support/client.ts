@@ -1,10 +1,13 @@
 import type { CallInput, CallName, CallOutput, RefusalDetails } from '@banquette/core/contract';
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, getAuth, signInWithCustomToken } from 'firebase/auth';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore';
 import { getFunctions, httpsCallableFromURL } from 'firebase/functions';
 import { functionsUrl, LOOPBACK, ports, PROJECT_ID } from '../../dev/run/settings';
 import { uniqueId } from './admin';
+
+// The SDK logs every stream that it closes, and every write that a test expects to be denied.
+setLogLevel('silent');
 
 /** Someone with the real client SDK who has not signed in. */
 export function aVisitor({ address = functionsUrl } = {}) {
