@@ -13,6 +13,7 @@ import { seedEvents } from './events';
 import { seedHistory } from './history';
 import { demoLogins, demoOwner, type DemoLogin } from './logins';
 import { seedMenus } from './menu';
+import { seedRecords } from './records';
 import { regulars } from './regulars';
 import { seedSocial } from './social';
 import { seedVenues } from './venues';
@@ -40,7 +41,8 @@ async function seedDemo(context: Context): Promise<void> {
   const venues = await seedVenues(context);
   await seedMenus(context, venues);
   await seedEvents(context, venues);
-  await seedSocial(context, await seedHistory(context, venues));
+  const history = await seedHistory(context, venues);
+  await Promise.all([seedSocial(context, history), seedRecords(context, history)]);
 }
 
 async function main(): Promise<void> {

@@ -1,6 +1,8 @@
 // Loaded ahead of each function's process, since the Firestore emulator counts nothing. It appends a byte to
 // one file for every document read, as hosted Firestore would bill it, so the file's size is the total.
-const { appendFileSync } = require('node:fs');
+const { openSync, writeSync } = require('node:fs');
+
+const tally = openSync(process.env.BANQUETTE_READS_FILE, 'a');
 
 function billed(result) {
   return Math.max(1, result.length ?? result.size ?? 1);
@@ -10,7 +12,7 @@ function countResultsOf(prototype, method) {
   const read = prototype[method];
   prototype[method] = function (...args) {
     return read.apply(this, args).then((result) => {
-      appendFileSync(process.env.BANQUETTE_READS_FILE, '.'.repeat(billed(result)));
+      writeSync(tally, '.'.repeat(billed(result)));
       return result;
     });
   };

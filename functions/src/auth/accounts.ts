@@ -4,7 +4,7 @@ import { searchTokens } from '@banquette/core/shared/text';
 import type { CollectionReference, DocumentReference } from 'firebase-admin/firestore';
 import { accountOf, collection, users } from '../kernel/collections';
 import { derivedId } from '../kernel/ids';
-import { forEachDoc } from '../kernel/pages';
+import { deleteAll } from '../kernel/pages';
 import type { Work } from '../kernel/work';
 
 /** Who has proved each contact. Keyed by the contact's hash, so that one contact has one account. */
@@ -49,5 +49,5 @@ export function createAccount(
 }
 
 export function releaseContacts(userId: string): Promise<void> {
-  return forEachDoc(contacts().where('userId', '==', userId), (doc) => doc.ref.delete());
+  return deleteAll(contacts().where('userId', '==', userId));
 }

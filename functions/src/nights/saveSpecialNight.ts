@@ -1,19 +1,13 @@
-import { currentDate, hoursOn, nightOf } from '@banquette/core/nights/night';
-import {
-  datesAhead,
-  isShutOut,
-  MAX_SPECIAL_NIGHTS,
-  overlapsNeighbours,
-  withDate,
-} from '@banquette/core/nights/special';
+import { currentDate, hoursOn } from '@banquette/core/nights/night';
+import { datesAhead, MAX_SPECIAL_NIGHTS, overlapsNeighbours, withDate } from '@banquette/core/nights/special';
 import { formatDate, formatHours } from '@banquette/core/shared/format';
 import { audit } from '../audit/record';
-import { amendReservation } from '../booking/lifecycle';
-import { bookingsOn, displace } from '../floorplan/bookings';
+import { bookingsOn } from '../floorplan/bookings';
 import { venues } from '../kernel/collections';
 import type { Handler } from '../kernel/feature';
 import { refuse } from '../kernel/refuse';
 import { transact } from '../kernel/transact';
+import { reschedule } from './reschedule';
 
 export const saveSpecialNight: Handler<'saveSpecialNight'> = ({ venueId, date, special, refund }, call) =>
   transact(call, async (work) => {
@@ -26,16 +20,7 @@ export const saveSpecialNight: Handler<'saveSpecialNight'> = ({ venueId, date, s
     if (datesAhead(specialNights, today).length > MAX_SPECIAL_NIGHTS) refuse('too-many-special-nights');
     if (overlapsNeighbours(schedule, date)) refuse('nights-overlap');
 
-    const night = nightOf(schedule, date);
-    const bookings = await bookingsOn(work, venueId, date);
-    const shutOut = bookings.filter((booking) => isShutOut(booking, night));
-    await displace(work, shutOut, { actorId: call.userId, refund });
-    for (const booking of bookings) {
-      if (!night || shutOut.includes(booking)) continue;
-      // Otherwise a seated party would be completed, and its table resold, at the old closing time.
-      amendReservation(work, booking, { opensAt: night.opensAt, closesAt: night.closesAt });
-    }
-
+    await reschedule(work, await bookingsOn(work, venueId, date), schedule, { actorId: call.userId, refund });
     work.update(venues().doc(venueId), { specialNights });
     work.emit({ kind: 'venueChanged', venueId });
     const hours = hoursOn(schedule, date);

@@ -9,7 +9,7 @@ import type { Context } from '../kernel/context';
 import type { Facts } from '../kernel/facts';
 import type { Handler } from '../kernel/feature';
 import { derivedId } from '../kernel/ids';
-import { forEachDoc } from '../kernel/pages';
+import { deleteAll, forEachDoc } from '../kernel/pages';
 import { limitRate } from '../kernel/rateLimit';
 import { refuse } from '../kernel/refuse';
 import { transact } from '../kernel/transact';
@@ -125,5 +125,5 @@ export async function claimInvitations({ userId }: Facts['emailVerified'], conte
 }
 
 export function forgetInvitations({ userId }: Facts['accountDeleted']): Promise<void> {
-  return forEachDoc(invitations().where('userId', '==', userId), ({ ref }) => ref.delete());
+  return deleteAll(invitations().where('userId', '==', userId));
 }

@@ -2,20 +2,20 @@ import type { Reservation } from '@banquette/core/booking/schema';
 import type { RefundConsent } from '@banquette/core/floorplan/calls';
 import { MAX_TABLES } from '@banquette/core/floorplan/schema';
 import { currentDate, nightOf } from '@banquette/core/nights/night';
-import { datesAhead, isShutOut, overlapsNeighbours } from '@banquette/core/nights/special';
+import { datesAhead, overlapsNeighbours } from '@banquette/core/nights/special';
 import { formatDate } from '@banquette/core/shared/format';
 import { describeChanges } from '@banquette/core/venues/changes';
 import { fieldsToWrite } from '@banquette/core/venues/draft';
 import type { Venue } from '@banquette/core/venues/schema';
 import { isDeepStrictEqual } from 'node:util';
 import { audit } from '../audit/record';
-import { amendReservation } from '../booking/lifecycle';
-import { bookingsAt, displace } from '../floorplan/bookings';
+import { bookingsAt } from '../floorplan/bookings';
 import { payments, tables, venues } from '../kernel/collections';
 import type { Handler } from '../kernel/feature';
 import { refuse } from '../kernel/refuse';
 import { transact } from '../kernel/transact';
 import type { Work } from '../kernel/work';
+import { reschedule } from '../nights/reschedule';
 
 async function liveBookings(work: Work, venueId: string): Promise<Reservation[]> {
   const all = await work.list(tables(venueId).limit(MAX_TABLES));
@@ -37,8 +37,7 @@ async function checkCurrencyIsFree(work: Work, venueId: string): Promise<void> {
     refuse('currency-fixed', { field: 'city' });
 }
 
-/** Bookings take their night's new hours. Those that fall outside them need the admin's consent to a refund. */
-async function reschedule(
+async function changeHours(
   work: Work,
   before: Venue,
   after: Venue,
@@ -52,13 +51,7 @@ async function reschedule(
   const affected = (await liveBookings(work, after.id)).filter(
     ({ date }) => !isDeepStrictEqual(nightOf(before, date), nightOf(after, date)),
   );
-  const shutOut = affected.filter((booking) => isShutOut(booking, nightOf(after, booking.date)));
-  await displace(work, shutOut, consent);
-  for (const booking of affected) {
-    const night = nightOf(after, booking.date);
-    if (!night || shutOut.includes(booking)) continue;
-    amendReservation(work, booking, { opensAt: night.opensAt, closesAt: night.closesAt });
-  }
+  await reschedule(work, affected, after, consent);
 }
 
 export const updateVenue: Handler<'updateVenue'> = ({ venueId, refund, ...changes }, call) =>
@@ -74,7 +67,7 @@ export const updateVenue: Handler<'updateVenue'> = ({ venueId, refund, ...change
 
     if (after.currency !== before.currency) await checkCurrencyIsFree(work, venueId);
     if (after.timeZone !== before.timeZone || !isDeepStrictEqual(after.hours, before.hours)) {
-      await reschedule(work, before, after, { actorId: call.userId, refund });
+      await changeHours(work, before, after, { actorId: call.userId, refund });
     }
 
     work.update(ref, fields);

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Photo } from '@/components/ui/Photo';
+import { Poster } from '@/components/ui/Poster';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { usePhotoUri } from '@/hooks/photos/usePhotoUri';
@@ -27,9 +28,9 @@ export function TicketFrame({
       <Photo uri={uri(photoUrl)} scrim="deep" className="min-h-32 justify-end px-5 pb-3 pt-16 wide:min-h-44">
         <Text variant="eyebrow">{eyebrow}</Text>
         <View className="flex-row flex-wrap items-end justify-between gap-x-3 gap-y-1">
-          <Text variant="poster" maxFontSizeMultiplier={1.3} className="shrink text-[26px] leading-[30px]">
+          <Poster size={26} className="shrink">
             {title}
-          </Text>
+          </Poster>
           {tag && <Tag {...tag} className="pb-1" />}
         </View>
       </Photo>

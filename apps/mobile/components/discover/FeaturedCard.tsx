@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { describeLeft } from '@/components/finder/words';
 import { Button } from '@/components/ui/Button';
 import { Photo } from '@/components/ui/Photo';
+import { Poster } from '@/components/ui/Poster';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -34,14 +35,9 @@ export function FeaturedCard({ event, tonight }: { event: VenueEvent; tonight: s
       >
         <Tag tone="photo" label="Featured" />
         <View className="gap-1.5">
-          <Text
-            variant="poster"
-            numberOfLines={3}
-            maxFontSizeMultiplier={1.3}
-            className="text-[26px] leading-[28px]"
-          >
+          <Poster size={26} numberOfLines={4}>
             {event.title}
-          </Text>
+          </Poster>
           <Text variant="detail" tone="default" numberOfLines={2}>
             {facts}
           </Text>

@@ -25,7 +25,7 @@ export function CodeEntry({ door }: { door: Door }): ReactElement {
       <TextField
         label="Check-in code"
         hideLabel
-        placeholder="Or type the code"
+        placeholder="Type a code"
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="off"

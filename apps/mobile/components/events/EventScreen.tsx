@@ -14,6 +14,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Photo } from '@/components/ui/Photo';
 import { PhotoScreen } from '@/components/ui/PhotoScreen';
+import { Poster } from '@/components/ui/Poster';
 import { QueryView } from '@/components/ui/QueryView';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -77,9 +78,7 @@ function EventPage({ event }: { event: VenueEvent }): ReactElement {
         <Text variant="eyebrow">
           {[`${formatDate(date, 'weekday')} night`, ...event.genres.slice(0, 2)].join(' · ')}
         </Text>
-        <Text role="heading" variant="poster" maxFontSizeMultiplier={1.3}>
-          {title}
-        </Text>
+        <Poster role="heading">{title}</Poster>
         {event.description !== '' && <Text tone="muted">{event.description}</Text>}
       </View>
 

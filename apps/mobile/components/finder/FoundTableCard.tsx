@@ -37,7 +37,7 @@ export function FoundTableCard({ found, wish, distance }: FoundTableCardProps): 
       <View className="flex-row items-center gap-3">
         <Photo uri={photoUri(venue.photos[0], 'thumb')} className="h-16 w-16 rounded-input" />
         <View className="flex-1 gap-0.5">
-          <Text variant="strong" numberOfLines={1}>
+          <Text variant="strong" numberOfLines={2}>
             {venue.name}
           </Text>
           <Text variant="detail" tone="default" numberOfLines={1}>

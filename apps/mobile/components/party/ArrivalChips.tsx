@@ -7,7 +7,7 @@ import { ChipRow } from '@/components/ui/ChipRow';
 interface ArrivalChipsProps {
   choices: ArrivalOption[];
   value: number | undefined;
-  onChange: (at: number) => void;
+  onChange: (choice: ArrivalOption) => void;
 }
 
 export function ArrivalChips({ choices, value, onChange }: ArrivalChipsProps): ReactElement {
@@ -18,7 +18,7 @@ export function ArrivalChips({ choices, value, onChange }: ArrivalChipsProps): R
           key={at}
           label={formatClock(time)}
           selected={at === value}
-          onPress={() => onChange(at)}
+          onPress={() => onChange({ time, at })}
           className="min-w-[31%]"
         />
       ))}

@@ -73,7 +73,7 @@ export function ChangeSheet({ reservation, onClose }: BookingSheetProps): ReactE
       {choices.length > 0 && (
         <View className="gap-2">
           <Text variant="label">Arrival time</Text>
-          <ArrivalChips choices={choices} value={arriveAt} onChange={setArriveAt} />
+          <ArrivalChips choices={choices} value={arriveAt} onChange={({ at }) => setArriveAt(at)} />
         </View>
       )}
       {moved && reservation.depositHeldCents > 0 && (

@@ -40,7 +40,7 @@ export function LateSheet({ reservation, onClose }: BookingSheetProps): ReactEle
         {keptUntil(reservation)} If the venue accepts your new time, that moves with it. The refund deadline
         does not.
       </Text>
-      <ArrivalChips choices={choices} value={choice?.at} onChange={setPickedAt} />
+      <ArrivalChips choices={choices} value={choice?.at} onChange={({ at }) => setPickedAt(at)} />
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Poster } from '@/components/ui/Poster';
 import { Text } from '@/components/ui/Text';
 import { usePhotoUri } from '@/hooks/photos/usePhotoUri';
 import { gradients } from '@/lib/design/tokens';
@@ -48,13 +49,7 @@ export function ShareCard({ reservation, ref }: { reservation: Reservation; ref:
         <Text variant="eyebrow" allowFontScaling={false}>
           {formatDate(date, 'long')}
         </Text>
-        <Text
-          variant="poster"
-          allowFontScaling={false}
-          className={venue.name.length > 24 ? 'text-[22px] leading-6' : undefined}
-        >
-          {venue.name}
-        </Text>
+        <Poster allowFontScaling={false}>{venue.name}</Poster>
         <Text variant="detail" tone="default" allowFontScaling={false}>
           {tableTitle(tableName)} for {partySize} · {formatTime(arriveAt, venue.timeZone)}
         </Text>

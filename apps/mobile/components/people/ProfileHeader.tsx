@@ -14,7 +14,7 @@ export function ProfileHeader({ profile }: { profile: User }): ReactNode {
   return (
     <View className="items-center gap-2 pt-8">
       <Avatar ring size={96} name={profile.displayName} uri={uri(profile.photoUrl, 'thumb')} />
-      <Text variant="title" role="heading" className="max-w-full pt-1 text-center">
+      <Text variant="title" role="heading" numberOfLines={3} className="max-w-full pt-1 text-center">
         {profile.displayName}
       </Text>
       <View className="flex-row items-center gap-1">

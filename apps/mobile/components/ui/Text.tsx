@@ -51,7 +51,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      className={cx(VARIANTS[variant], tone && TONES[tone], className)}
+      // In a browser, a long word would otherwise push out of a row.
+      className={cx('web:[overflow-wrap:anywhere]', VARIANTS[variant], tone && TONES[tone], className)}
       style={tabular ? [TABULAR, style] : style}
       {...rest}
     />

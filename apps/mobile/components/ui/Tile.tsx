@@ -5,7 +5,7 @@ import { cx } from './cx';
 import { Text } from './Text';
 
 /** A figure of more characters than this is set smaller, so that it fits half a small phone. */
-const SHORT_FIGURE = 7;
+const SHORT_FIGURE = 6;
 
 interface TileProps {
   label: string;
@@ -21,12 +21,12 @@ export function Tile({ label, value, hint, hintTone, className }: TileProps): Re
       accessible
       role="group"
       aria-label={[`${label}: ${value}`, hint].filter(Boolean).join(', ')}
-      className={cx('card grow basis-[40%] gap-0.5 rounded-input py-3.5 wide:basis-36', className)}
+      className={cx('card grow basis-[40%] gap-0.5 rounded-input py-3.5 md:basis-36', className)}
     >
       <Text variant="detail">{label}</Text>
       <Text
         variant="figure"
-        className={cx(String(value).length > SHORT_FIGURE && 'text-[19px] wide:text-[23px]')}
+        className={cx(String(value).length > SHORT_FIGURE && 'text-[19px] md:text-[24px]')}
       >
         {value}
       </Text>

@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { cx } from './cx';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const SMALL_PHONE = 360;
 
 interface TitleHeaderProps {
   title: string;
@@ -23,6 +26,7 @@ export function TitleHeader({
   left,
   right,
 }: TitleHeaderProps): ReactElement {
+  const isCramped = useWindowDimensions().width < SMALL_PHONE && !!left && !!right;
   const heading = (
     <>
       {!!eyebrow && (
@@ -31,7 +35,13 @@ export function TitleHeader({
         </Text>
       )}
       <View className="flex-row items-center gap-2">
-        <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3} className="shrink">
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          className={cx('shrink', isCramped && 'text-[24px]')}
+        >
           {title}
         </Text>
         {onTitlePress && <Icon name="chevron-down" tone="muted" />}

@@ -2,8 +2,8 @@ import { matchesSearch, queryToken } from '@banquette/core/shared/text';
 import type { Venue } from '@banquette/core/venues/schema';
 import type { VenueStatus } from '@banquette/core/venues/status';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useCall, type CallMutation } from '@/hooks/shared/useCall';
+import { useFilledPage } from '@/hooks/shared/useFilledPage';
 import { usePagedQuery, type Paged } from '@/hooks/shared/usePagedQuery';
 import { useDb } from '@/hooks/shared/useServices';
 import { venuesIn } from '@/lib/api/admin';
@@ -16,11 +16,7 @@ export function useVenueQueue(status: VenueStatus, typed: string): Paged<Venue> 
   const items = page.items.filter(({ name, area, genres }) => matchesSearch(typed, name, area, ...genres));
 
   // The query matches one word, so the venue that matches them all may be on a later page.
-  const searching = items.length === 0 && page.hasMore && !page.error;
-  useEffect(() => {
-    if (searching && !page.isLoadingMore) page.loadMore();
-  });
-  return { ...page, items, isLoading: page.isLoading || searching };
+  return useFilledPage([status, typed], { ...page, items });
 }
 
 /** A decision moves the venue to another list of the queue. */

@@ -16,7 +16,7 @@ import {
   type Condition,
 } from '@/lib/api/discover';
 import type { BrowsedCity } from './useCity';
-import { useFilledPage } from './useFilledPage';
+import { useFilledPage } from '@/hooks/shared/useFilledPage';
 import { DISCOVER } from './useRefresh';
 
 const PAGING = { pageSize: EVENTS_A_PAGE };

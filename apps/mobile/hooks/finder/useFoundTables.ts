@@ -4,7 +4,7 @@ import { SECOND } from '@banquette/core/shared/dates';
 import { skipToken, useInfiniteQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo, useState } from 'react';
-import { useFilledPage } from '@/hooks/discover/useFilledPage';
+import { useFilledPage } from '@/hooks/shared/useFilledPage';
 import { useCaller } from '@/hooks/shared/useCall';
 import type { Paged } from '@/hooks/shared/usePages';
 

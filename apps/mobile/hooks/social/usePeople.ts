@@ -1,8 +1,9 @@
+import { idSchema } from '@banquette/core/contract/fields';
 import type { User } from '@banquette/core/people/schema';
 import { matchesSearch, queryToken } from '@banquette/core/shared/text';
 import type { Follow } from '@banquette/core/social/schema';
-import { useEffect } from 'react';
 import { useLiveDoc, type Live } from '@/hooks/shared/useLive';
+import { useFilledPage } from '@/hooks/shared/useFilledPage';
 import { usePagedQuery } from '@/hooks/shared/usePagedQuery';
 import type { Paged } from '@/hooks/shared/usePages';
 import { useRead } from '@/hooks/shared/useRead';
@@ -14,7 +15,10 @@ import { followsOf, peopleNamed, publicPeopleIn, type FollowSide } from '@/lib/a
 import { SOCIAL } from './useSocialRefresh';
 
 export function usePerson(userId: string): Live<User | null> {
-  return useLiveDoc(userDoc(useDb(), userId));
+  const db = useDb();
+  const { data: id } = idSchema.safeParse(userId);
+  const person = useLiveDoc(id ? userDoc(db, id) : null);
+  return id ? person : { ...person, data: null };
 }
 
 export function useFollows(side: FollowSide): Paged<Follow> {
@@ -29,11 +33,7 @@ export function usePeopleSearch(typed: string): Paged<User> {
   const items = found.items.filter((user) => user.id !== userId && matchesSearch(typed, user.displayName));
 
   // The query matches one word, so a page may hold nobody who matches them all.
-  const readOn = items.length === 0 && found.hasMore && !found.error;
-  useEffect(() => {
-    if (readOn) found.loadMore();
-  });
-  return { ...found, items, isLoading: found.isLoading || readOn };
+  return useFilledPage([typed], { ...found, items });
 }
 
 export function useSuggestedPeople(city: string): User[] {

@@ -2,17 +2,15 @@ import { findCity } from '@banquette/core/shared/cities';
 import type { Venue } from '@banquette/core/venues/schema';
 import { lazy, Suspense, useState, type ComponentType, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { cx } from '@/components/ui/cx';
 import { passThrough } from '@/components/ui/passThrough';
 import { Photo } from '@/components/ui/Photo';
+import { Poster } from '@/components/ui/Poster';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { usePhotoUri } from '@/hooks/photos/usePhotoUri';
 import { dotted } from '../words';
 import type { PhotoCarouselProps } from './PhotoCarousel';
-
-const LONGEST_HUGE_NAME = 24;
 
 // The carousel loads after the page. Until then, or if it cannot, the still photo beneath it shows.
 const PhotoCarousel = lazy<ComponentType<PhotoCarouselProps>>(() =>
@@ -25,7 +23,6 @@ export function VenueHero({ venue, height }: { venue: Venue; height: number }): 
   const [turned, setTurned] = useState(0);
   const uris = venue.photos.map((photo) => photoUri(photo));
   const index = turned < uris.length ? turned : 0;
-  const isShort = venue.name.length <= LONGEST_HUGE_NAME && !/\S{10}/.test(venue.name);
 
   return (
     <View
@@ -62,14 +59,9 @@ export function VenueHero({ venue, height }: { venue: Venue; height: number }): 
               </Touchable>
             )}
           </View>
-          <Text
-            role="heading"
-            variant="poster"
-            maxFontSizeMultiplier={1.2}
-            className={cx('pointer-events-none', isShort && 'text-[44px] leading-[46px]')}
-          >
+          <Poster role="heading" size={44} className="pointer-events-none">
             {venue.name}
-          </Text>
+          </Poster>
         </View>
       </Photo>
     </View>

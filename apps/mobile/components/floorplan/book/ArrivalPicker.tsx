@@ -1,7 +1,8 @@
+import type { ArrivalOption } from '@banquette/core/nights/night';
 import { formatClock, formatDate } from '@banquette/core/shared/format';
 import { useState, type ReactElement } from 'react';
+import { ArrivalChips } from '@/components/party/ArrivalChips';
 import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
 import { Sheet } from '@/components/ui/Sheet';
 import type { BookingFloor } from '@/hooks/floorplan/useBookingFloor';
 import { haptics } from '@/lib/design/haptics';
@@ -11,7 +12,7 @@ export function ArrivalPicker({ floor }: { floor: BookingFloor }): ReactElement 
   const [open, setOpen] = useState(false);
   if (!arrival) return null;
 
-  function pick(time: string): void {
+  function pick({ time }: ArrivalOption): void {
     haptics.selection();
     setOpen(false);
     choose({ time });
@@ -31,17 +32,7 @@ export function ArrivalPicker({ floor }: { floor: BookingFloor }): ReactElement 
         eyebrow={`${formatDate(date, 'weekday')} night`}
         title="When will you arrive?"
       >
-        <ChipRow wrap>
-          {arrivals.map(({ time }) => (
-            <Chip
-              key={time}
-              label={formatClock(time)}
-              selected={time === arrival.time}
-              className="min-w-[31%] !px-2"
-              onPress={() => pick(time)}
-            />
-          ))}
-        </ChipRow>
+        <ArrivalChips choices={arrivals} value={arrival.at} onChange={pick} />
       </Sheet>
     </>
   );

@@ -1,6 +1,6 @@
 import { hashKey, type QueryKey } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import type { Paged } from '@/hooks/shared/usePages';
+import type { Paged } from './usePages';
 
 const SCREENFUL = 6;
 
