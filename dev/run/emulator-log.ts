@@ -8,7 +8,8 @@ import { stackFolder } from './settings';
 export const emulatorLog = path.join(stackFolder, 'emulators.log');
 export const READY = 'All emulators ready';
 const LOAD_FAILED = /Failed to (load function definition|start functions).*/s;
-const ROUTINE = /Callable request verification passed|MOTD|firebase login|"node" version|outdated version/;
+const ROUTINE =
+  /Callable request verification passed|MOTD|firebase login|"node" version|outdated version|Emulator UI|drop support/;
 
 /** Keeps all that the emulators print. `echo` also shows their warnings and what the functions log. */
 export function recordLog(emulators: ChildProcess, echo: boolean): void {

@@ -64,9 +64,14 @@ const venueOf = ({ venues }: Turn, { venueId }: Reservation) =>
 const aTable = ({ dice, venues }: Turn) => dice.pick(dice.pick(venues).tableIds);
 const aDate = ({ dice }: Turn) => dice.pick([NIGHT, NIGHT, NIGHT, '2027-01-20']);
 
-async function pay({ send, dice }: Turn, uid: string, subject: CallInput<'startPayment'>) {
+async function pay(
+  { send, dice }: Turn,
+  uid: string,
+  subject: CallInput<'startPayment'>,
+  methodToken = dice.pick(CARDS),
+) {
   const { paymentId } = await send(uid, 'startPayment', subject);
-  await send(uid, 'confirmPayment', { paymentId, methodToken: dice.pick(CARDS) });
+  await send(uid, 'confirmPayment', { paymentId, methodToken });
 }
 
 /** Each move with its weight. */
@@ -82,6 +87,21 @@ export const MOVES: [number, Move][] = [
       });
       if (turn.dice.chance(0.6)) await pay(turn, uid, hold);
     },
+  ],
+  // Someone else goes for a table whose hold may have run out.
+  [
+    12,
+    onBooking(['held'], ({ send, dice }, { tableId, date }) =>
+      send(dice.pick(GUESTS), 'holdTable', { tableId, date, partySize: 2 }),
+    ),
+  ],
+  // The guest gives up on a payment that did go through.
+  [
+    4,
+    onBooking(['held'], async (turn, { id, hostId }) => {
+      await pay(turn, hostId, { reservationId: id }, 'test_charged_then_timeout');
+      await turn.send(hostId, 'releaseHold', { reservationId: id });
+    }),
   ],
   [8, onBooking(['held'], (turn, { id, hostId }) => pay(turn, hostId, { reservationId: id }))],
   [2, onBooking(['held'], ({ send }, { id, hostId }) => send(hostId, 'releaseHold', { reservationId: id }))],

@@ -79,7 +79,7 @@ export async function simulateNight(seed: string, operations: number) {
   for (let round = 0; sent < operations; round++) {
     const dice = seededRandom(`${seed} round ${round}`);
     // A jump lasts one round, so the clock also runs backwards.
-    now = Math.round(timeAt(sent / operations)) + (dice.chance(0.15) ? dice.whole(-2, 12) * MINUTE : 0);
+    now = Math.round(timeAt(sent / operations)) + (dice.chance(0.25) ? dice.whole(-2, 25) * MINUTE : 0);
     const [reservations, tickets] = await Promise.all([rows('reservations'), rows('tickets')]);
 
     const plays = Array.from({ length: AT_ONCE }, (_, player) => {

@@ -94,7 +94,7 @@ export async function openVenue(
     startTime: '22:00',
     endTime: '04:00',
     ticketPriceCents: 3500,
-    ticketCap: 12,
+    ticketCap: 6,
   };
   const { eventId } = await call(adminId, 'saveEvent', event);
   return { venueId, tableIds, menuItemId, eventId, item, event };

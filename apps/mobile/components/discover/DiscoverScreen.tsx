@@ -107,7 +107,7 @@ export function DiscoverScreen(): ReactElement {
             <SkeletonRows count={2} />
           </View>
         }
-        empty={<NoVenues cityName={city.name} />}
+        empty={<NoVenues browsed={browsed} />}
       />
     </Screen>
   );

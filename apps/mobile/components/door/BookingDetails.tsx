@@ -40,7 +40,7 @@ export function BookingDetails({ booking, now, onCheckIn, onClose }: BookingDeta
       <View className="flex-row items-center gap-2">
         <Tag {...tagOf(booking, state, now)} />
         <Text variant="caption" className="flex-1">
-          {SOURCES[booking.source]} · {showCode(checkinCode)}
+          {`${SOURCES[booking.source]}\n${showCode(checkinCode)}`}
         </Text>
         {hasTab(state) && <MinimumProgress reservation={booking} compact />}
       </View>

@@ -31,6 +31,10 @@ export function directoryOfCity(db: Firestore, city: string): Query<DirectoryPag
   return directory(db, ['city', '==', city]);
 }
 
+export function directorySample(db: Firestore): Query<DirectoryPage> {
+  return query(collectionOf<DirectoryPage>(db, 'directory'), limit(5));
+}
+
 export function directoryInCells(db: Firestore, geohashes: string[]): Query<DirectoryPage> {
   return directory(db, ['cells', 'array-contains-any', geohashes]);
 }

@@ -29,7 +29,7 @@ export function NearestList({
           venues.count > 0 && <Text variant="caption">By distance from {here ? 'you' : 'the centre'}</Text>
         }
         renderItem={(listing) => <VenueRow listing={listing} date={null} distanceTo={distanceTo} />}
-        empty={<NoVenues cityName={city.name} />}
+        empty={<NoVenues browsed={browsed} />}
       />
     </Screen>
   );
