@@ -10,7 +10,7 @@ import { allowCrashes, Crash, dyingAfter, unreliable } from './faults';
 import { checkAlways, checkAtRest } from './invariants';
 import { ADMINS, GUESTS, MOVES, type Turn } from './moves';
 
-const PROJECT = 'demo-banquette-simulation';
+const PROJECT = `demo-banquette-simulation-${process.pid}`;
 const AT_ONCE = 5;
 const DOORS = Date.parse('2027-01-16T22:00-06:00');
 

@@ -1,6 +1,6 @@
 import type { Feature } from '../kernel/feature';
 import { deleteEvent } from './deleteEvent';
-import { closeEvents, followVenue } from './followVenue';
+import { closeEvents, copyVenue } from './copyVenue';
 import { saveEvent } from './saveEvent';
 
 declare module '../kernel/facts' {
@@ -12,5 +12,5 @@ declare module '../kernel/facts' {
 
 export const events = {
   calls: { saveEvent, deleteEvent },
-  reactions: { venueChanged: followVenue, venueClosed: closeEvents },
+  reactions: { venueChanged: copyVenue, venueClosed: closeEvents },
 } satisfies Feature;

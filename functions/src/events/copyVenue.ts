@@ -17,7 +17,7 @@ function upcomingAt(venueId: string, { services }: Context): Query<VenueEvent> {
 }
 
 /** Brings what events copy from their venue up to date. Past events follow only when it is hidden or shown. */
-export async function followVenue({ venueId }: Facts['venueChanged'], context: Context): Promise<void> {
+export async function copyVenue({ venueId }: Facts['venueChanged'], context: Context): Promise<void> {
   const venueRef = venues().doc(venueId);
   const seen = (await venueRef.get()).data();
   if (!seen) return;
@@ -39,7 +39,7 @@ export async function followVenue({ venueId }: Facts['venueChanged'], context: C
 }
 
 export async function closeEvents(fact: Facts['venueClosed'], context: Context): Promise<void> {
-  await followVenue(fact, context);
+  await copyVenue(fact, context);
   await forEachDoc(upcomingAt(fact.venueId, context), (doc) =>
     transact(context, (work) => callOff(work, doc.id, null)),
   );
