@@ -111,7 +111,7 @@ test('whatever a party does, charges less refunds are what the venue is owed, an
     if (ending === 'cancelled late') await setClock(PAST_THE_DEADLINE);
     if (ending !== 'goes ahead') await host.call('cancelReservation', subject);
     // The first sweep finds lost answers, and the second retries a refund that failed.
-    for (const _ of [1, 2]) await sweep();
+    for (let times = 0; times < 2; times++) await sweep();
 
     const balances = await outOfPocket(subject, [host, ...people]);
     expect(sumOf(balances, Number)).toBe(ending === 'cancelled in time' ? 0 : owed);

@@ -61,7 +61,7 @@ describe('a scan', () => {
     await setClock(DOORS_OPEN);
     for (const code of [booking.checkinCode, ticket.code]) {
       // Sent twice, as after a lost answer.
-      for (const _ of [1, 2])
+      for (let times = 0; times < 2; times++)
         expect(await scan(venue, code, { count: 5, requestId: 'a' })).toMatchObject({ admitted: 5 });
       expect(await refusalOf(scan(venue, code, { count: 4 }))).toBe('too-many-arrivals');
       expect(await scan(venue, code)).toMatchObject({ admitted: 3, bearer: { arrivedCount: 8 } });

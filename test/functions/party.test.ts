@@ -31,7 +31,7 @@ describe('an invite', () => {
     expect(preview).toMatchObject({ state: 'open', booking: { goingCount: 1 } });
     expect(JSON.stringify(preview)).not.toContain(booking.checkinCode);
 
-    for (const _ of [1, 2]) await join(first, link);
+    for (let times = 0; times < 2; times++) await join(first, link);
     expect((await readReservation(booking)).partyIds).toEqual([booking.host.uid, first.uid]);
     expect(await refusalOf(join(named, link))).toBe('table-full');
   });

@@ -101,7 +101,7 @@ describe('tickets', () => {
     const { id: ticketId, holder, paymentId } = await someTickets(await anEvent(venue));
     expect(await refusalOf(holder.call('returnTickets', { ticketId }))).toBe('tickets-final');
     await (await aPlatformAdmin()).call('suspendVenue', { venueId: venue.id, reason: 'Licence' });
-    for (const _ of [1, 2])
+    for (let times = 0; times < 2; times++)
       expect(await holder.call('returnTickets', { ticketId })).toEqual({ refundedCents: 7000 });
     expect((await readDoc(`payments/${paymentId}`)).refunds).toMatchObject([
       { amountCents: 7000, status: 'succeeded' },

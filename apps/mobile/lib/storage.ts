@@ -17,6 +17,13 @@ export async function store(key: string, value: unknown): Promise<void> {
   await AsyncStorage.setItem(key, JSON.stringify(value)).catch(() => undefined);
 }
 
+export async function readAllStored(prefix: string): Promise<{ key: string; text: string }[]> {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  return Promise.all(
+    keys.map(async (key) => ({ key, text: (await AsyncStorage.getItem(key).catch(() => null)) ?? '' })),
+  );
+}
+
 export async function removeStored(matches: (key: string) => boolean): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
   await Promise.all(keys.filter(matches).map((key) => AsyncStorage.removeItem(key)));

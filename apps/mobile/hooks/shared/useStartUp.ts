@@ -1,3 +1,4 @@
+import { HOUR } from '@banquette/core/shared/dates';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { onAuthStateChanged } from 'firebase/auth';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
@@ -6,7 +7,7 @@ import { AppState } from 'react-native';
 import { restoreClock } from '@/lib/clock';
 import { watchConnection } from '@/lib/connection';
 import { stopAllListeners } from '@/lib/live/listener';
-import { removeCopiesOfOthers } from '@/lib/live/offline-copy';
+import { removeCopiesOfOthers, trimCopies } from '@/lib/live/offline-copy';
 import { queryClient } from '@/lib/query-client';
 import { onAccountChange, restoreAccount, setAccount } from '@/store/account';
 import { useServices } from './useServices';
@@ -48,6 +49,12 @@ export function useStartUp(): boolean {
     () => (restored ? onAuthStateChanged(auth, (user) => setAccount(user?.uid ?? null)) : undefined),
     [auth, restored],
   );
+
+  useEffect(() => {
+    void trimCopies();
+    const timer = setInterval(trimCopies, HOUR);
+    return () => clearInterval(timer);
+  }, []);
 
   return restored;
 }
