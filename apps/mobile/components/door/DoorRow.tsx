@@ -5,6 +5,7 @@ import { cx } from '@/components/ui/cx';
 import { Tag, type TagTone } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLargeText } from '@/components/ui/useLargeText';
 
 interface DoorRowProps {
   time: string;
@@ -30,12 +31,22 @@ export function DoorRow({
   checkIn,
   children,
 }: DoorRowProps): ReactElement {
+  const stacked = useLargeText();
   return (
-    <View className={cx('flex-row items-center gap-2 pr-3 wide:pr-4', selected && 'bg-selected')}>
+    <View
+      className={cx(
+        'pr-3 wide:pr-4',
+        stacked ? 'items-end pb-3' : 'flex-row items-center gap-2',
+        selected && 'bg-selected',
+      )}
+    >
       <Touchable
         label={`${name}, ${tag.label}, ${time}, ${summary}`}
         onPress={onPress}
-        className="min-h-[76px] flex-1 flex-row items-center gap-2.5 py-3 pl-3 wide:gap-3 wide:pl-4"
+        className={cx(
+          'min-h-[76px] flex-row items-center gap-2.5 py-3 pl-3 wide:gap-3 wide:pl-4',
+          stacked ? 'self-stretch' : 'flex-1',
+        )}
       >
         <Text variant="detail" tabular className="min-w-10">
           {time}

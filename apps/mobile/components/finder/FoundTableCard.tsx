@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Photo } from '@/components/ui/Photo';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { useLargeText } from '@/components/ui/useLargeText';
 import { usePhotoUri } from '@/hooks/photos/usePhotoUri';
 
 interface FoundTableCardProps {
@@ -19,6 +20,7 @@ interface FoundTableCardProps {
 
 export function FoundTableCard({ found, wish, distance }: FoundTableCardProps): ReactElement {
   const photoUri = usePhotoUri();
+  const largeText = useLargeText();
   const { venue, table } = found;
   const each = formatMoney(found.eachCents, venue.currency);
   const terms = [
@@ -35,7 +37,7 @@ export function FoundTableCard({ found, wish, distance }: FoundTableCardProps): 
       className="gap-3 p-3"
     >
       <View className="flex-row items-center gap-3">
-        <Photo uri={photoUri(venue.photos[0], 'thumb')} className="h-16 w-16 rounded-input" />
+        {!largeText && <Photo uri={photoUri(venue.photos[0], 'thumb')} className="h-16 w-16 rounded-input" />}
         <View className="flex-1 gap-0.5">
           <Text variant="strong" numberOfLines={2}>
             {venue.name}

@@ -24,7 +24,7 @@ export function Segments<Value extends string | number>({
     <View
       role="tablist"
       aria-label={label}
-      className={cx('flex-row rounded-pill border border-hairline bg-glass', className)}
+      className={cx('flex-row flex-wrap rounded-card border border-hairline bg-glass', className)}
     >
       {options.map((option) => {
         const selected = option.value === value;

@@ -26,7 +26,8 @@ export function Tile({ label, value, hint, hintTone, className }: TileProps): Re
       <Text variant="detail">{label}</Text>
       <Text
         variant="figure"
-        className={cx(String(value).length > SHORT_FIGURE && 'text-[19px] md:text-[24px]')}
+        maxFontSizeMultiplier={1.3}
+        className={cx(String(value).replace(/ /g, '').length > SHORT_FIGURE && 'text-[19px] md:text-[24px]')}
       >
         {value}
       </Text>

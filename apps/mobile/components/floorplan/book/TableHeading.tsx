@@ -20,7 +20,7 @@ export function TableHeading({ table, title, right }: TableHeadingProps): ReactE
         role="heading"
         aria-level={2}
         tabIndex={-1}
-        className="shrink grow basis-28 web:outline-none"
+        className="shrink grow basis-28 web:!outline-none"
       >
         <Text variant="eyebrow">{`${table.zone} · Seats ${table.capacity}`}</Text>
         <Text variant="heading" className="text-[24px]">
