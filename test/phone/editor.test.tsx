@@ -10,7 +10,7 @@ import { createFloorDraft } from '@/store/floorDraft';
 // Unlike the real one, this is called whenever the table around it renders.
 jest.mock('@/components/floorplan/drawing/TableShape', () => ({ TableShape: jest.fn(() => null) }));
 
-test('in a room of 200, dragging one table renders no other', () => {
+test('in a room of 200, dragging one table renders no other', async () => {
   const tables = Array.from({ length: 200 }, (_, index) => ({
     ...{ id: `t${index}`, name: `T${index}`, x: (index % 20) * 5, y: Math.floor(index / 20) * 5, w: 3, h: 3 },
     ...{ zone: 'Main', shape: 'rect', capacity: 6, minSpendCents: 50_000, depositCents: 0, active: true },
@@ -20,7 +20,7 @@ test('in a room of 200, dragging one table renders no other', () => {
   render(<EditorCanvas store={store} flaws={new Map()} currency="USD" />, {
     wrapper: GestureHandlerRootView,
   });
-  fireEvent(screen.getByLabelText('Floorplan'), 'layout', {
+  fireEvent(await screen.findByLabelText('Floorplan'), 'layout', {
     nativeEvent: { layout: { width: 900, height: 700 } },
   });
   const drawn = () => [...new Set(TableShape.mock.calls.map(([{ name }]) => name))];

@@ -33,7 +33,7 @@ const project = (platform) => ({
   fakeTimers: { doNotFake: REAL_TIME },
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/apps/mobile/$1' },
   transform: {
-    '\\.[jt]sx?$': [
+    '\\.m?[jt]sx?$': [
       'babel-jest',
       {
         configFile: path.join(rootDir, 'apps/mobile/babel.config.js'),

@@ -5,7 +5,7 @@ import { phoneMap } from '@/lib/map/phone-map';
 const centre = { lat: 41.88, lng: -87.63 };
 const pin = (id, north) => ({ ...centre, id, label: id, lat: centre.lat + north });
 
-test('pins that are close together cluster, and come apart as the map zooms in', () => {
+test('pins that are close together cluster, and come apart as the map zooms in', async () => {
   const [onSelect, onAreaChange] = [jest.fn(), jest.fn()];
   render(
     <phoneMap.PinMap
@@ -20,7 +20,7 @@ test('pins that are close together cluster, and come apart as the map zooms in',
   );
   const nativeMap = screen.root;
   fireEvent(nativeMap, 'mapReady');
-  expect(screen.getByLabelText('3 venues. Zoom in')).toBeTruthy();
+  expect(await screen.findByLabelText('3 venues. Zoom in')).toBeTruthy();
   expect(screen.getByLabelText('Far')).toBeTruthy();
   expect(screen.queryByLabelText('Kiln')).toBeNull();
 
