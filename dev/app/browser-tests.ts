@@ -1,5 +1,5 @@
 import { signInWithCustomToken } from 'firebase/auth';
-import { z } from 'zod';
+import * as z from 'zod';
 import { create } from 'zustand';
 import { readStored, store } from '@/lib/storage';
 import { setAccount } from '@/store/account';

@@ -1,5 +1,5 @@
 import type { Reminder } from '@banquette/core/notifications/reminders';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { PushService } from './services/push';
 import { readStored, store } from './storage';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 const required = z.string('is not set');
 const googleKey = required.regex(/^AIza[\w-]+$/, 'is not a Google API key');

@@ -1,7 +1,7 @@
 import { idSchema, instantSchema } from '@banquette/core/contract/fields';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onCall } from 'firebase-functions/https';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createContext, sweep } from '../../../functions/src/createFunctions';
 import { accountOf } from '../../../functions/src/kernel/collections';
 import { refuse } from '../../../functions/src/kernel/refuse';

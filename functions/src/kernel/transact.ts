@@ -5,10 +5,13 @@ import { recordEffects, runEffects } from './effects';
 import { refuse } from './refuse';
 import { Work } from './work';
 
-/** How a commit says that a document read without a lock has changed. */
-const CHANGED = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND];
 const MAX_TRIES = 60;
 const LONGEST_PAUSE_MS = 500;
+
+/** How a commit says that a document read without a lock has changed. `GrpcStatus` loads gRPC when first read. */
+function saysChanged(code: GrpcStatus): boolean {
+  return [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND].includes(code);
+}
 
 /** The first loss usually has its answer in the new value. Later ones spread out. */
 function growingPause(tries: number): number {
@@ -43,7 +46,7 @@ export async function transact<T>(
       if (code === GrpcStatus.ABORTED) break;
       // The SDK sends a read that lost a deadlock again, and is then told that its transaction has closed.
       const closed = code === GrpcStatus.INVALID_ARGUMENT && /transaction/i.test(message);
-      if (!closed && !(committing && CHANGED.includes(code))) throw error;
+      if (!closed && !(committing && saysChanged(code))) throw error;
       const longest = pauseAfter(tries);
       if (longest > 0) await sleep(Math.random() * longest);
     }

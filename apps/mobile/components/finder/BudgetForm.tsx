@@ -1,6 +1,6 @@
 import { centsSchema } from '@banquette/core/contract/fields';
 import type { ReactElement } from 'react';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Button } from '@/components/ui/Button';
 import { FormMoney } from '@/components/ui/form/FormMoney';
 import { useZodForm } from '@/components/ui/form/useZodForm';

@@ -5,7 +5,7 @@ import { WEEKDAYS } from '@banquette/core/shared/format';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { z } from 'zod';
+import * as z from 'zod';
 import { OpsScreen } from '@/components/ops/OpsScreen';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';

@@ -1,6 +1,6 @@
 import { dateSchema } from '@banquette/core/contract/fields';
 import { useEffect, useState } from 'react';
-import { z } from 'zod';
+import * as z from 'zod';
 import { useAddressState } from './useAddressState';
 
 const TYPING_PAUSE_MS = 200;

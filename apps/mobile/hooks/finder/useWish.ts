@@ -1,6 +1,6 @@
 import { centsSchema, dateSchema } from '@banquette/core/contract/fields';
 import { tableSchema } from '@banquette/core/floorplan/schema';
-import { z } from 'zod';
+import * as z from 'zod';
 import { useAddressState } from '@/hooks/discover/useAddressState';
 
 const USUAL_PARTY = 4;

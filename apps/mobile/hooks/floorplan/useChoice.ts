@@ -1,7 +1,7 @@
 import { dateSchema, timeSchema } from '@banquette/core/contract/fields';
 import { MAX_TABLE_CAPACITY } from '@banquette/core/floorplan/schema';
 import { router, useLocalSearchParams } from 'expo-router';
-import { z } from 'zod';
+import * as z from 'zod';
 
 // A mistyped link still opens the floorplan, without the part that is wrong.
 const choiceSchema = z.object({

@@ -1,5 +1,5 @@
 import { hashKey, type QueryKey } from '@tanstack/react-query';
-import { z, type ZodType } from 'zod';
+import * as z from 'zod';
 import { serverNow } from '../clock';
 import { readAllStored, readStored, removeStored, store } from '../storage';
 
@@ -14,7 +14,7 @@ function storageKey(userId: string, key: QueryKey): string {
 export async function readCopy<Data>(
   userId: string,
   key: QueryKey,
-  schema: ZodType<Data>,
+  schema: z.ZodType<Data>,
 ): Promise<{ data: Data; savedAt: number } | null> {
   return readStored(storageKey(userId, key), z.object({ data: schema, savedAt: z.number() }));
 }

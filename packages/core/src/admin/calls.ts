@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Calls, Reasons } from '../contract/define';
 import { nothing, reasonSchema, venueIdSchema } from '../contract/fields';
 import { payoutStatusSchema } from '../venues/payout';

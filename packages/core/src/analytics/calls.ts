@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Calls, Reasons } from '../contract/define';
 import { dateSchema, venueIdSchema } from '../contract/fields';
 import type { Report } from './report';

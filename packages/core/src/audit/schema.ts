@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, instantSchema } from '../contract/fields';
 
 /** `venues/{venueId}/audit/{id}`. People appear by id alone, so that a deleted account leaves no name here. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** The longest address that mail can carry, and so the longest contact. */
 export const CONTACT_MAX = 254;

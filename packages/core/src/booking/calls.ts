@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Calls, Reasons } from '../contract/define';
 import { centsSchema, dateSchema, idSchema, nothing, requestIdSchema, timeSchema } from '../contract/fields';
 import { noteSchema } from './schema';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { centsSchema, dateSchema, idSchema, instantSchema, text, venueIdSchema } from '../contract/fields';
 import { settlementSchema } from '../orders/schema';
 import { venueCardSchema } from '../venues/schema';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Calls, Reasons } from './define';
 import { instantSchema, nothing } from './fields';
 

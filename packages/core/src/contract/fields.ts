@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Safe as one segment of a Firestore path, which reserves ids that start and end with "__". */
 export const idSchema = z.string().regex(/^[A-Za-z0-9-][\w-]{0,199}$/, 'That is not a valid id.');

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { partySizeSchema } from '../booking/calls';
 import { noteSchema } from '../booking/schema';
 import type { Calls, Reasons } from '../contract/define';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { dateSchema, idSchema, instantSchema } from '../contract/fields';
 
 /** `no-show` is a party whose table has gone to someone else. Only `admitted` changes anything. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Calls, Reasons } from '../contract/define';
 import { idSchema, reasonSchema, requestIdSchema, venueIdSchema } from '../contract/fields';
 import { landmarkSchema, MAX_LANDMARKS, MAX_TABLES, tableInputSchema } from './schema';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Calls, Reasons } from '../contract/define';
 import { idSchema, nothing, requestIdSchema, venueIdSchema } from '../contract/fields';
 import { categorySchema, MAX_MENU_CATEGORIES, MAX_MENU_ITEMS, menuItemSchema } from './schema';

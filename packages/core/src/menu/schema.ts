@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { centsSchema, idSchema, requiredText, venueIdSchema } from '../contract/fields';
 
 export const MAX_MENU_ITEMS = 500;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, instantSchema, reasonSchema } from '../contract/fields';
 
 /** `reports/{id}`. It exists only while it waits for a platform admin. */

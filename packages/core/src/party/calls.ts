@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { partySizeSchema } from '../booking/calls';
 import type { Calls, Reasons } from '../contract/define';
 import { idSchema, instantSchema, nothing, timeSchema } from '../contract/fields';

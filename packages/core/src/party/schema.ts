@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { reservationSchema } from '../booking/schema';
 import { centsSchema, dateSchema, idSchema, instantSchema, venueIdSchema } from '../contract/fields';
 

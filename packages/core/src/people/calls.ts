@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Calls, Reasons } from '../contract/define';
 import { centsSchema, nothing } from '../contract/fields';
 import { deletionPreviewSchema } from './deletion';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { centsSchema, dateSchema, idSchema, venueIdSchema } from '../contract/fields';
 
 /** What deleting an account would do at this moment. */

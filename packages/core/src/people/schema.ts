@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { citySlugSchema } from '../auth/schema';
 import { idSchema, instantSchema, photoUrlSchema, requiredText } from '../contract/fields';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { CITIES, DEFAULT_CITY } from '../shared/cities';
 import { nameAndCitySchema } from './schema';
 

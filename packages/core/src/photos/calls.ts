@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Calls, Reasons } from '../contract/define';
 import { photoUrlSchema, requestIdSchema } from '../contract/fields';
 import { MAX_UPLOAD_BYTES, MAX_UPLOAD_PIXELS, MEGA, PHOTO_KINDS } from './photo';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { text } from '../contract/fields';
 
 export const MAX_REVIEW_LENGTH = 1000;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Calls } from '../contract/define';
 import { idSchema, nothing } from '../contract/fields';
 import { userSchema } from '../people/schema';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, instantSchema, venueIdSchema } from '../contract/fields';
 
 /** The id of a follow, a bookmark or a block. The rules read its owner from it. */

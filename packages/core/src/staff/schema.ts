@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, instantSchema, venueIdSchema } from '../contract/fields';
 import { ROLES } from './roles';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { centsSchema, dateSchema, idSchema, instantSchema, venueIdSchema } from '../contract/fields';
 import { eventSchema } from '../events/schema';
 import { venueCardSchema } from '../venues/schema';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const payoutStatusSchema = z.enum(['not_started', 'pending', 'active']);
 export type PayoutStatus = z.infer<typeof payoutStatusSchema>;

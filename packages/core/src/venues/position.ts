@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { venueSchema } from './schema';
 
 const positionSchema = venueSchema.pick({ lat: true, lng: true });

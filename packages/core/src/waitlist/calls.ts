@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Calls, Reasons } from '../contract/define';
 import { dateSchema, nothing, timeSchema, venueIdSchema } from '../contract/fields';
 import { MAX_IN_LINE, MAX_LINES_PER_GUEST, wishSchema } from './schema';
