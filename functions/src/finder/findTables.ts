@@ -6,18 +6,11 @@ import { tablesFor, takesBookings } from '@banquette/core/finder/found';
 import { freeKinds } from '@banquette/core/finder/summaries';
 import { fitKey, type IndexEntry } from '@banquette/core/finder/table-index';
 import { weekdayOf } from '@banquette/core/shared/dates';
-import { getFirestore, type DocumentReference } from 'firebase-admin/firestore';
-import { slots, venues } from '../kernel/collections';
+import { readEach, slots, venues } from '../kernel/collections';
 import type { Handler } from '../kernel/feature';
 import { nightSummary, readSlots, roomSummary, tableIndex } from './summaries';
 
 const VENUES_A_PAGE = 12;
-
-async function readEach<T>(refs: DocumentReference<T>[]): Promise<(T | undefined)[]> {
-  if (refs.length === 0) return [];
-  const found = await getFirestore().getAll(...(refs as DocumentReference[]));
-  return found.map((snapshot) => snapshot.data() as T | undefined);
-}
 
 async function cheapestVenues({
   city,

@@ -15,11 +15,18 @@ export function collection<T>(path: string): CollectionReference<T> {
   return getFirestore().collection(path) as CollectionReference<T>;
 }
 
-/** The documents that exist among `ids`, by id, in one round trip. */
+/** Each document's data, in one round trip. */
+export async function readEach<T>(refs: DocumentReference<T>[]): Promise<(T | undefined)[]> {
+  if (refs.length === 0) return [];
+  const found = await getFirestore().getAll(...(refs as DocumentReference[]));
+  return found.map((snapshot) => snapshot.data() as T | undefined);
+}
+
+/** The documents that exist among `ids`, by id. */
 export async function readByIds<T>(from: CollectionReference<T>, ids: string[]): Promise<Map<string, T>> {
-  const refs = [...new Set(ids)].map((id) => getFirestore().doc(from.doc(id).path));
-  const snapshots = refs.length > 0 ? await getFirestore().getAll(...refs) : [];
-  return new Map(snapshots.filter((doc) => doc.exists).map((doc) => [doc.id, doc.data() as T]));
+  const distinct = [...new Set(ids)];
+  const found = await readEach(distinct.map((id) => from.doc(id)));
+  return new Map(distinct.flatMap((id, index) => (found[index] ? [[id, found[index]]] : [])));
 }
 
 // The collections that several features share. One that a single feature uses is declared in its folder.

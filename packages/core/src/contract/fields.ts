@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { MAX_CENTS } from '../shared/money';
 
 /** Safe as one segment of a Firestore path, which reserves ids that start and end with "__". */
 export const idSchema = z.string().regex(/^[A-Za-z0-9-][\w-]{0,199}$/, 'That is not a valid id.');
@@ -28,7 +29,7 @@ export const instantSchema = z
 export const centsSchema = z
   .int('Enter an amount.')
   .min(0, 'An amount cannot be negative.')
-  .max(100_000_000_000, 'That amount is too large.');
+  .max(MAX_CENTS, 'That amount is too large.');
 
 /** Relative to the address of the functions, so that stored data names no host. */
 export const photoUrlSchema = z.string().regex(/^photo\/[\w-]{1,120}$/, 'That is not an uploaded photo.');
