@@ -3,7 +3,7 @@ import type { Access, CallSpec } from '@banquette/core/contract/define';
 import { venueIdOf } from '@banquette/core/contract/fields';
 import type { User } from '@banquette/core/people/schema';
 import { can, roleId, type Role } from '@banquette/core/staff/roles';
-import { getFirestore } from 'firebase-admin/firestore';
+import { getFirestore, type DocumentReference } from 'firebase-admin/firestore';
 import { onCall, type CallableFunction } from 'firebase-functions/https';
 import { accountOf, roles, users } from './collections';
 import type { Call, Context, OpenCall } from './context';
@@ -42,21 +42,21 @@ async function admit(
   userId: string,
   input: object,
   firstReads: AnyRef[],
-): Promise<Pick<Call, 'userId' | 'user' | 'role' | 'peeked'>> {
+): Promise<Pick<Call, 'userId' | 'user' | 'role' | 'peeked' | 'firstRead'>> {
   const refs: AnyRef[] = [users().doc(userId)];
   if (access === 'platform-admin') refs.push(accountOf(userId));
   else if (access !== 'signed-in') refs.push(roles().doc(roleId(venueOf(input), userId)));
 
-  const db = getFirestore();
-  const peeked = await db.getAll(...[...refs, ...firstReads].map((ref) => db.doc(ref.path)));
+  const peeked = await getFirestore().getAll(...([...refs, ...firstReads] as DocumentReference[]));
   const [profile, rights] = peeked;
   // A deleted account's token stays valid for up to an hour.
   const user = (profile?.data() as User | undefined) ?? refuse('signed-out');
-  if (access === 'signed-in') return { userId, user, role: null, peeked };
+  const caller = { userId, user, role: null, peeked, firstRead: peeked.slice(refs.length) };
+  if (access === 'signed-in') return caller;
 
   const role: Role | null = rights?.get('role') ?? null;
   const allowed = access === 'platform-admin' ? rights?.get('isPlatformAdmin') === true : can(role, access);
-  return allowed ? { userId, user, role, peeked } : refuse('not-allowed');
+  return allowed ? { ...caller, role } : refuse('not-allowed');
 }
 
 /** Wraps a handler with what every call needs: parsed input and the access that the contract demands. */

@@ -42,4 +42,6 @@ export interface Call extends OpenCall {
   user: User;
   /** The caller's role, on a call that needs a permission at a venue. */
   role: Role | null;
+  /** What the call's `firstReads` asked for, in that order. */
+  firstRead: DocumentSnapshot[];
 }

@@ -1,4 +1,5 @@
 import {
+  FieldValue,
   getFirestore,
   type DocumentData,
   type DocumentReference,
@@ -12,7 +13,9 @@ import { refuse } from './refuse';
 
 /** A reference to a document of any type. */
 export type AnyRef = Pick<DocumentReference, 'path'>;
-type DataOf<Refs> = { [I in keyof Refs]: Refs[I] extends DocumentReference<infer T> ? T | undefined : never };
+export type DataOf<Refs> = {
+  [I in keyof Refs]: Refs[I] extends DocumentReference<infer T> ? T | undefined : never;
+};
 
 interface Entry {
   data: DocumentData | undefined;
@@ -90,6 +93,21 @@ export class Work {
     if (!entry?.data) throw new Error(`Read ${ref.path} before updating it.`);
     entry.data = { ...entry.data, ...changes };
     if (typeof entry.write !== 'string') entry.write = { changes: { ...entry.write?.changes, ...changes } };
+  }
+
+  /**
+   * Adds to the end of a list, whatever the document has become since it was read, so a crowd never collides.
+   * It must be the last use of that document in this transaction.
+   */
+  append<Field extends string, T extends Record<Field, object[]>>(
+    ref: DocumentReference<T>,
+    field: Field,
+    item: T[Field][number],
+  ): void {
+    this.entries.set(ref.path, {
+      data: undefined,
+      write: { changes: { [field]: FieldValue.arrayUnion(item) } },
+    });
   }
 
   delete(ref: AnyRef): void {
