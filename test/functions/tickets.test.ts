@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
+  adminDb,
   aPerson,
   aPlatformAdmin,
   aVenue,
@@ -91,6 +92,17 @@ describe('tickets', () => {
     expect(await readDoc(`events/${event.eventId}`)).toMatchObject({ soldOut: true });
   });
 
+  test('stay with a buyer who asks for more than are left in place of them', async () => {
+    const [event, buyer] = [await anEvent(venue, { ticketCap: 5 }), await aPerson()];
+    const first = await hold(event, 2, buyer);
+    await hold(event, 2);
+    expect(await refusalDetailsOf(hold(event, 4, buyer))).toMatchObject({ left: 3 });
+    expect(await readTicket(first.ticketId)).toMatchObject({ status: 'held' });
+    await hold(event, 3, buyer);
+    expect(await readTicket(first.ticketId)).toMatchObject({ status: 'released' });
+    expect(await refusalOf(hold(event, 1))).toBe('sold-out');
+  });
+
   test('count in Analytics as a line of their own', async () => {
     await someTickets(await anEvent(venue), 3);
     const { now } = await venue.admin.call('getAnalytics', { venueId: venue.id, from: NIGHT, to: NIGHT });
@@ -147,5 +159,36 @@ describe('a transfer link', () => {
       'transfer-withdrawn',
       'ticket-spent',
     ]);
+  });
+});
+
+describe('a hold that lands just after the last tickets went, on an instance that then dies', () => {
+  let event, buyer, request, ticket;
+  beforeEach(async () => {
+    [event, buyer] = [await anEvent(venue, { ticketCap: 3 }), await aPerson()];
+    request = { eventId: event.eventId, qty: 2, requestId: 'tap' };
+    ticket = await readTicket((await buyer.call('holdTickets', request)).ticketId);
+    const stock = `venues/${venue.id}/ticketStock/${event.eventId}`;
+    const [own] = (await readDoc(stock)).holds;
+    await adminDb.doc(stock).update({ holds: [{ ...own, ticketId: 'a-faster-buyer' }, own] });
+  });
+
+  test('cannot be paid for', async () => {
+    expect(await refusalOf(pay(buyer, { ticketId: ticket.id }))).toBe('hold-expired');
+  });
+
+  test('is refused when the request comes again, and leaves no ticket or code', async () => {
+    expect(await refusalDetailsOf(buyer.call('holdTickets', request))).toMatchObject({ left: 1 });
+    const left = await adminDb.getAll(
+      adminDb.doc(`tickets/${ticket.id}`),
+      adminDb.doc(`venues/${venue.id}/doorCodes/${ticket.code}`),
+    );
+    expect(left.map(({ exists }) => exists)).toEqual([false, false]);
+  });
+
+  test('takes no room from later buyers, even under a higher cap', async () => {
+    await hold(event, 1);
+    await anEvent(venue, { ...event, ticketCap: 5 });
+    expect(await someTickets(event, 2)).toMatchObject({ status: 'paid' });
   });
 });

@@ -24,6 +24,7 @@ test('300 buyers of mixed quantities get 100 tickets, and nobody is refused an a
   await Promise.all(winners.map(({ buyer, ticketId }) => pay(buyer, { ticketId })));
   const tickets = await readDocs(adminDb.collection('tickets').where('eventId', '==', eventId));
   expect(left).toBeGreaterThanOrEqual(0);
+  expect(tickets).toHaveLength(winners.length);
   expect(sumOf(tickets, ({ status, qty }) => (status === 'paid' ? qty : 0))).toBe(100 - left);
   expect(await readDoc(`venues/${venue.id}/ticketStock/${eventId}`)).toMatchObject({
     sold: 100 - left,

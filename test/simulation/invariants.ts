@@ -12,8 +12,8 @@ async function all(name: string) {
 const isSold = ({ status }) => status === 'paid' || status === 'used';
 const isSeated = ({ status }) => status === 'checked_in' || status === 'completed';
 
-/** What holds between any two commits. */
-export async function checkAlways(now: number) {
+/** What holds between any two commits. `promised` has the tickets whose buyers were told that they hold them. */
+export async function checkAlways(now: number, promised: Set<string>) {
   const [reservations, slots, tickets, events, stocks, guests, roles] = await Promise.all(
     ['reservations', 'slots', 'tickets', 'events', 'ticketStock', 'guests', 'roles'].map(all),
   );
@@ -36,7 +36,7 @@ export async function checkAlways(now: number) {
     const sold = sum(orders.filter(isSold), ({ qty }) => qty);
     const stock = stocks.find(({ id }) => id === event.id);
     const held = sum(
-      stock.holds.filter(({ expiresAt }) => expiresAt > now),
+      stock.holds.filter(({ ticketId, expiresAt }) => promised.has(ticketId) && expiresAt > now),
       ({ qty }) => qty,
     );
     expect(stock.sold, 'the stock counts what is sold').toBe(sold);
@@ -136,7 +136,7 @@ async function checkFigures() {
 }
 
 /** What holds once faults have stopped and the sweep has caught up. */
-export async function checkAtRest(now: number) {
+export async function checkAtRest(now: number, promised: Set<string>) {
   expect(await all('effects'), 'unfinished effects').toEqual([]);
-  await Promise.all([checkAlways(now), checkMoney(), checkFigures()]);
+  await Promise.all([checkAlways(now, promised), checkMoney(), checkFigures()]);
 }

@@ -57,6 +57,7 @@ export async function simulateNight(seed: string, operations: number) {
   const venues = [await openVenue(server, 'admin-a', 6, team), await openVenue(server, 'admin-a', 3, team)];
 
   const succeeded: Record<string, number> = {};
+  const promised = new Set<string>();
   let sent = 0;
 
   /** A request may be sent twice at once, lose its answer, or kill its instance. The app then sends it again. */
@@ -72,6 +73,7 @@ export async function simulateNight(seed: string, operations: number) {
       const twin = dice.chance(0.08) ? once().catch(unlessExpected) : null;
       const answer = await once().finally(() => twin);
       succeeded[name] = (succeeded[name] ?? 0) + 1;
+      if (name === 'holdTickets') promised.add(answer.ticketId);
       return answer;
     };
 
@@ -100,7 +102,7 @@ export async function simulateNight(seed: string, operations: number) {
     if (dice.chance(0.3))
       plays.push(dyingAfter(dice.chance(0.3) ? dice.whole(0, 20) : Infinity, server.sweep));
     await Promise.all(plays.map((play) => play.catch(unlessExpected)));
-    await checkAlways(now);
+    await checkAlways(now, promised);
   }
 
   faultDice = null;
@@ -108,6 +110,6 @@ export async function simulateNight(seed: string, operations: number) {
     now += 2 * HOUR;
     await server.sweep();
   }
-  await checkAtRest(now);
+  await checkAtRest(now, promised);
   return succeeded;
 }

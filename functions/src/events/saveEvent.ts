@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { draftEvent, hasEnded } from '@banquette/core/events/draft';
 import type { VenueEvent } from '@banquette/core/events/schema';
 import { formatMoneyExact } from '@banquette/core/shared/money';
-import { isSoldOut, newStock, ticketsTaken } from '@banquette/core/tickets/stock';
+import { isSoldOut, newStock, stockAt, ticketsTaken } from '@banquette/core/tickets/stock';
 import { copiedFromEvent } from '@banquette/core/tickets/ticket';
 import { audit } from '../audit/record';
 import { events, venues } from '../kernel/collections';
@@ -36,7 +36,7 @@ export const saveEvent: Handler<'saveEvent'> = ({ venueId, eventId, requestId, .
     if (venue.status === 'closed') refuse('venue-unavailable');
 
     const event = draftEvent(ref.id, venue, input, before?.createdAt ?? work.now);
-    const stock = { ...(stocked ?? newStock(event)), cap: event.ticketCap };
+    const stock = { ...stockAt(stocked ?? newStock(event), work.now), cap: event.ticketCap };
     const taken = ticketsTaken(stock, work.now);
     if (before && hasEnded(before, work.now) && stock.sold > 0) refuse('event-on-record');
     if (hasEnded(event, work.now)) refuse('event-in-past', { field: 'date' });
@@ -47,7 +47,7 @@ export const saveEvent: Handler<'saveEvent'> = ({ venueId, eventId, requestId, .
 
     if (event.featured) await unfeatureOthers(work, event);
     work.set(ref, { ...event, soldOut: isSoldOut(stock) });
-    // Written with the event, so that a sale racing a lower cap runs again.
+    // Written with the event, so that a sale racing a lower cap is measured against it.
     work.set(stockRef(ref.id), stock);
 
     if (before && !isDeepStrictEqual(copiedFromEvent(before), copiedFromEvent(event))) {

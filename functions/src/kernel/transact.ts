@@ -13,20 +13,11 @@ function saysChanged(code: GrpcStatus): boolean {
   return [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND].includes(code);
 }
 
-/** The first loss usually has its answer in the new value. Later ones spread out. */
-function growingPause(tries: number): number {
-  return tries === 0 ? 0 : Math.min(LONGEST_PAUSE_MS, 20 * 2 ** tries);
-}
-
 /**
  * Runs `body` in one transaction, then the reactions to the facts that it emitted. `body` may run several
  * times, so it touches nothing but `work`: no provider is called from it.
  */
-export async function transact<T>(
-  context: Context,
-  body: (work: Work) => Promise<T>,
-  pauseAfter = growingPause,
-): Promise<T> {
+export async function transact<T>(context: Context, body: (work: Work) => Promise<T>): Promise<T> {
   for (let tries = 0; tries < MAX_TRIES; tries++) {
     let committing = false;
     try {
@@ -47,8 +38,8 @@ export async function transact<T>(
       // The SDK sends a read that lost a deadlock again, and is then told that its transaction has closed.
       const closed = code === GrpcStatus.INVALID_ARGUMENT && /transaction/i.test(message);
       if (!closed && !(committing && saysChanged(code))) throw error;
-      const longest = pauseAfter(tries);
-      if (longest > 0) await sleep(Math.random() * longest);
+      // The first loss usually has its answer in the new value. Later ones spread out.
+      if (tries > 0) await sleep(Math.random() * Math.min(LONGEST_PAUSE_MS, 20 * 2 ** tries));
     }
   }
   return refuse('busy');

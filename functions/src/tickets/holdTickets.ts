@@ -1,14 +1,16 @@
+import { isLiveHold } from '@banquette/core/booking/states';
 import type { ParsedInput } from '@banquette/core/contract';
 import { venueIdOf } from '@banquette/core/contract/fields';
 import { countUse, type RateWindow } from '@banquette/core/contract/rate';
 import { MINUTE } from '@banquette/core/shared/dates';
 import { formatCount } from '@banquette/core/shared/format';
-import { saleProblem, ticketsLeft, withoutHold } from '@banquette/core/tickets/stock';
+import type { Ticket } from '@banquette/core/tickets/schema';
+import { holdsTicket, saleProblem, ticketsLeft, withHold, withoutHold } from '@banquette/core/tickets/stock';
 import { draftTicket } from '@banquette/core/tickets/ticket';
-import type { CollectionReference } from 'firebase-admin/firestore';
+import type { CollectionReference, DocumentReference } from 'firebase-admin/firestore';
 import { collection, events, tickets } from '../kernel/collections';
 import type { Call } from '../kernel/context';
-import { issueCode } from '../kernel/doorCodes';
+import { issueCode, voidCode } from '../kernel/doorCodes';
 import type { FirstReads, Handler } from '../kernel/feature';
 import { requestedId } from '../kernel/ids';
 import { refuse } from '../kernel/refuse';
@@ -18,8 +20,6 @@ import { release } from './lifecycle';
 import { stockRef } from './stock';
 
 const HOLD_RATE = { max: 120, perMs: 10 * MINUTE };
-/** Everyone who loses a race for the stock still wants some, so trying again at once would only collide again. */
-const CROWD_PAUSE_MS = 400;
 
 /** A buyer's latest hold. Every new one rewrites this, which is what keeps them to one at a time. */
 export const lastTicketHolds = (): CollectionReference<{ ticketId: string; rate: RateWindow }> =>
@@ -33,32 +33,29 @@ export const holdTicketsReads: FirstReads<'holdTickets'> = (input, userId) => [
   events().doc(input.eventId),
   stockRef(input.eventId),
   lastTicketHolds().doc(userId),
-  ...(input.requestId ? [tickets().doc(holdId(input, userId))] : []),
+  tickets().doc(holdId(input, userId)),
 ];
 
-async function takeStock(
+async function askForStock(
   work: Work,
-  input: ParsedInput<'holdTickets'>,
-  call: Call,
-): Promise<{ ticketId: string }> {
-  const { eventId, qty } = input;
-  const { userId, user } = call;
-  const ref = tickets().doc(holdId(input, userId));
+  ref: DocumentReference<Ticket>,
+  { eventId, qty }: ParsedInput<'holdTickets'>,
+  { userId, user }: Call,
+): Promise<void> {
   const lastRef = lastTicketHolds().doc(userId);
-
-  // One read for each try, and the first came with the access check.
-  const [event, stocked, last, repeat] = await work.peek(
+  // These came with the access check, so a buyer who is too late is answered from one read.
+  const [event, stored, last, repeat] = await work.peek(
     events().doc(eventId),
     stockRef(eventId),
     lastRef,
-    ...(input.requestId ? [ref] : []),
+    ref,
   );
-  if (repeat) return { ticketId: ref.id };
-  if (!event || !stocked) return refuse('not-found');
+  if (repeat) return;
+  if (!event || !stored) return refuse('not-found');
   const problem = saleProblem(event, work.now);
   if (problem) refuse(problem);
 
-  const stock = withoutHold(stocked, last?.ticketId, work.now);
+  const stock = withoutHold(stored, last?.ticketId, work.now);
   const left = ticketsLeft(stock, work.now);
   if (left === 0) refuse('sold-out', { left });
   if (left < qty) refuse('too-few-tickets', { left, message: `Only ${formatCount(left, 'ticket')} left.` });
@@ -73,16 +70,32 @@ async function takeStock(
     { id: ref.id, userId, holderName: user.displayName, qty, code },
     work.now,
   );
-  const hold = { ticketId: ref.id, qty, expiresAt: ticket.holdExpiresAt };
-  work.set(stockRef(eventId), { ...stock, holds: [...stock.holds, hold] });
   work.create(ref, ticket);
   work.set(lastRef, { ticketId: ref.id, rate });
-  return { ticketId: ref.id };
+
+  // A rewrite commits only on the stock as it was read. That is slow in a crowd, so it is kept for a buyer
+  // who gives up a hold for this one, or who needs the room of holds that have expired.
+  const hold = { ticketId: ref.id, qty, expiresAt: ticket.holdExpiresAt };
+  const needsRewrite = before?.status === 'held' || !holdsTicket(withHold(stored, hold), ref.id);
+  if (needsRewrite) work.set(stockRef(eventId), withHold(stock, hold));
+  else work.append(stockRef(eventId), 'holds', hold);
 }
 
-export const holdTickets: Handler<'holdTickets'> = (input, call) =>
-  transact(
-    call,
-    (work) => takeStock(work, input, call),
-    () => CROWD_PAUSE_MS,
-  );
+/** Removes a ticket whose hold landed after others had taken the room, and says whether it did. */
+async function dropIfOutrun(work: Work, ref: DocumentReference<Ticket>, eventId: string): Promise<boolean> {
+  const [ticket, stock] = await work.peek(ref, stockRef(eventId));
+  if (!ticket) return true;
+  // A repeat of the request may find its ticket long since granted, paid for or given up.
+  const isUndecided = ticket.eventId === eventId && isLiveHold(ticket, work.now) && !ticket.paymentId;
+  if (!isUndecided || !stock || holdsTicket(stock, ref.id)) return false;
+  work.delete(ref);
+  voidCode(work, ticket.venueId, ticket.code);
+  return true;
+}
+
+export const holdTickets: Handler<'holdTickets'> = async (input, call) => {
+  const ref = tickets().doc(holdId(input, call.userId));
+  do await transact(call, (work) => askForStock(work, ref, input, call));
+  while (await transact(call, (work) => dropIfOutrun(work, ref, input.eventId)));
+  return { ticketId: ref.id };
+};

@@ -1,6 +1,6 @@
 import { venueIdOf } from '@banquette/core/contract/fields';
 import type { Stock } from '@banquette/core/tickets/schema';
-import { isSoldOut } from '@banquette/core/tickets/stock';
+import { isSoldOut, stockAt } from '@banquette/core/tickets/stock';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { collection, events } from '../kernel/collections';
 import type { Work } from '../kernel/work';
@@ -12,7 +12,7 @@ export function stockRef(eventId: string): DocumentReference<Stock> {
 
 /** Adds to what is sold, or takes from it, and tells the event when that sells it out or reopens it. */
 export async function countSold(work: Work, stock: Stock, qty: number): Promise<void> {
-  const after = { ...stock, sold: stock.sold + qty };
+  const after = { ...stockAt(stock, work.now), sold: stock.sold + qty };
   work.set(stockRef(stock.id), after);
   if (isSoldOut(after) === isSoldOut(stock)) return;
   const ref = events().doc(stock.id);

@@ -7,14 +7,27 @@ export function newStock({ id, ticketCap }: Pick<VenueEvent, 'id' | 'ticketCap'>
   return { id, cap: ticketCap, sold: 0, holds: [] };
 }
 
-/** An expired hold is back in stock at once, whether or not it has been swept. */
-export function liveHolds({ holds }: Stock, now: number): Stock['holds'] {
-  return holds.filter(({ expiresAt }) => now < expiresAt);
+/** Buyers add their holds without taking turns, so one can land when too few are left. It never counts. */
+function grantedHolds({ cap, sold, holds }: Stock): Stock['holds'] {
+  let room = (cap ?? Infinity) - sold;
+  return holds.filter(({ qty }) => {
+    if (qty > room) return false;
+    room -= qty;
+    return true;
+  });
+}
+
+/**
+ * Only the holds that count now. An expired one is back in stock at once, whether or not it has been swept.
+ * Every rewrite starts from this, or the room that it makes would go to a hold that was refused.
+ */
+export function stockAt(stock: Stock, now: number): Stock {
+  return { ...stock, holds: grantedHolds(stock).filter(({ expiresAt }) => now < expiresAt) };
 }
 
 /** Sold, or being paid for. */
 export function ticketsTaken(stock: Stock, now: number): number {
-  return stock.sold + sumOf(liveHolds(stock, now), ({ qty }) => qty);
+  return stock.sold + sumOf(stockAt(stock, now).holds, ({ qty }) => qty);
 }
 
 export function ticketsLeft(stock: Stock, now: number): number {
@@ -25,13 +38,16 @@ export function isSoldOut({ cap, sold }: Stock): boolean {
   return cap !== null && sold >= cap;
 }
 
-export function holdsTicket({ holds }: Stock, ticketId: string): boolean {
-  return holds.some((hold) => hold.ticketId === ticketId);
+export function holdsTicket(stock: Stock, ticketId: string): boolean {
+  return grantedHolds(stock).some((hold) => hold.ticketId === ticketId);
 }
 
-/** The stock without one hold, and without any that has expired. */
+export function withHold(stock: Stock, hold: Stock['holds'][number]): Stock {
+  return { ...stock, holds: [...stock.holds, hold] };
+}
+
 export function withoutHold(stock: Stock, ticketId: string | undefined, now: number): Stock {
-  return { ...stock, holds: liveHolds(stock, now).filter((hold) => hold.ticketId !== ticketId) };
+  return { ...stock, holds: stockAt(stock, now).holds.filter((hold) => hold.ticketId !== ticketId) };
 }
 
 /** Why an event sells no tickets, its stock aside. */
