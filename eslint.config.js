@@ -34,7 +34,7 @@ module.exports = defineConfig([
   {
     settings: { 'import/resolver': { typescript: { project: `${__dirname}/test/tsconfig.json` } } },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true, allowUnsafeDynamicCyclicDependency: true }],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
       // These parse every imported package, to find what TypeScript already reports.
       'import/export': 'off',

@@ -25,7 +25,7 @@ async function sell(context: Context, event: VenueEvent, sold: number): Promise<
     const qty = Math.min(ORDER_SIZES[index] ?? 2, left);
     const user = (await users().doc(userId).get()).data();
     if (qty === 0 || !user) return;
-    const call = { ...context, now: context.services.clock.now(), userId, user, role: null };
+    const call = { ...context, now: context.services.clock.now(), userId, user, role: null, firstRead: [] };
     const { ticketId } = await holdTickets({ eventId: event.id, qty }, call);
     const { paymentId } = await startPayment({ ticketId }, call);
     await confirmPayment({ paymentId, methodToken: 'test_ok' }, call);

@@ -23,6 +23,8 @@ function expo(project: string, args: string[], emulatorHost: string, stdout: IOT
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
+      // The dev server would otherwise compile each deferred part while someone waits for it.
+      EXPO_NO_METRO_LAZY: '1',
       EXPO_PUBLIC_EMULATOR_HOST: emulatorHost,
       EXPO_PUBLIC_AUTH_PORT: String(ports.auth),
       EXPO_PUBLIC_FIRESTORE_PORT: String(ports.firestore),

@@ -1,6 +1,6 @@
 import { piecesOf } from '@banquette/core/floorplan/draft';
 import { expect, jest, test } from '@jest/globals';
-import { act, fireEvent, render, screen } from 'expo-router/testing-library';
+import { act, fireEvent, render, screen, waitFor } from 'expo-router/testing-library';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { TableShape } from '@/components/floorplan/drawing/TableShape';
@@ -24,7 +24,7 @@ test('in a room of 200, dragging one table renders no other', async () => {
     nativeEvent: { layout: { width: 900, height: 700 } },
   });
   const drawn = () => [...new Set(TableShape.mock.calls.map(([{ name }]) => name))];
-  expect(drawn()).toHaveLength(200);
+  await waitFor(() => expect(drawn()).toHaveLength(200), { timeout: 60_000 });
 
   TableShape.mockClear();
   const path = [0, 20, 40, 60].map((translationY) => ({ translationX: 0, translationY }));

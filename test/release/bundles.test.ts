@@ -43,3 +43,13 @@ describe.each([
     );
   });
 });
+
+test("the page's first load leaves out the gesture libraries and a venue's screens", () => {
+  const dist = path.join(ROOT, 'apps/mobile/dist');
+  const scripts = readFileSync(path.join(dist, 'index.html'), 'utf8').match(/(?<=<script src=")[^"]+/g);
+  const sources = scripts.flatMap((script) => sourcesOf(path.join(dist, script)));
+  const deferred =
+    /node_modules\/(react-native-(reanimated|gesture-handler)|expo-camera|d3-|@sentry)|TonightScreen/;
+  expect(sources).toContain('apps/mobile/components/discover/DiscoverScreen.tsx');
+  expect(sources.filter((source) => deferred.test(source))).toEqual([]);
+});

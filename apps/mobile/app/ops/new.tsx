@@ -1,1 +1,3 @@
-export { NewVenueScreen as default } from '@/components/venues/NewVenueScreen';
+import { operationsScreen } from '@/components/deferred/operationsScreen';
+
+export default operationsScreen('NewVenueScreen');

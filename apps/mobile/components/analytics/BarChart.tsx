@@ -26,13 +26,7 @@ interface BarChartProps {
 }
 
 /** Bars for the range and a dashed line for the period before. It fills its parent. */
-export default function BarChart({
-  label,
-  bars,
-  formatValue,
-  selected,
-  onSelect,
-}: BarChartProps): ReactElement {
+export function BarChart({ label, bars, formatValue, selected, onSelect }: BarChartProps): ReactElement {
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
 
   const highest = Math.max(1, ...bars.flatMap(({ value, before }) => [value, before]));

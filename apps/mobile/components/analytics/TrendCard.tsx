@@ -1,19 +1,16 @@
 import { formatRange, periodBefore, stepOf } from '@banquette/core/analytics/range';
 import type { Report } from '@banquette/core/analytics/report';
 import { formatDate } from '@banquette/core/shared/format';
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { BarChart } from './BarChart';
 import { describeChange, formatFigure, METRIC_ROWS, REVENUE } from './metrics';
-
-// Only managers see a chart, so guests do not load its libraries.
-const BarChart = lazy(() => import('./BarChart'));
 
 /** One figure over time, with the value of a chosen bar. It opens on the highest. */
 export function TrendCard({
@@ -79,15 +76,13 @@ export function TrendCard({
       </View>
       <View className="h-[300px]">
         {bars.some(({ value, before }) => value > 0 || before > 0) ? (
-          <Suspense fallback={<Skeleton className="flex-1" />}>
-            <BarChart
-              label={`Chart of ${metric.label.toLowerCase()} by ${step}`}
-              bars={bars}
-              formatValue={show}
-              selected={selected}
-              onSelect={select}
-            />
-          </Suspense>
+          <BarChart
+            label={`Chart of ${metric.label.toLowerCase()} by ${step}`}
+            bars={bars}
+            formatValue={show}
+            selected={selected}
+            onSelect={select}
+          />
         ) : (
           <EmptyState
             icon="bar-chart-outline"

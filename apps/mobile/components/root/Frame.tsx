@@ -2,8 +2,8 @@ import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { GestureRoot } from '@/components/ui/GestureRoot';
 import { fontFiles } from '@/lib/design/fonts';
 import { colors } from '@/lib/design/tokens';
 
@@ -19,9 +19,9 @@ export function Frame({ ready = true, children }: { ready?: boolean; children: R
   }, [shown]);
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+    <GestureRoot style={{ flex: 1, backgroundColor: colors.page }}>
       <StatusBar style="light" />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>{shown && children}</SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { OfflineBookings } from '@/components/booking/OfflineBookings';
+import { useGestures } from '@/components/deferred/useGestures';
 import { PushLink } from '@/components/notifications/PushLink';
 import { useSignOutWhenDeleted } from '@/hooks/auth/useSignOut';
 import { useWelcome } from '@/hooks/auth/useWelcome';
@@ -12,6 +13,8 @@ export function WhileOpen(): ReactNode {
   useClockSync();
   useWelcome();
   useSignOutWhenDeleted();
+  // Fetched once the first screen is up, to be there before a sheet or a floorplan opens.
+  useGestures();
   return (
     <>
       <OfflineBookings />

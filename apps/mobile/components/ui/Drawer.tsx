@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { FadeInLeft } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, durations } from '@/lib/design/tokens';
+import { FadeIn } from './FadeIn';
 import { IconButton } from './IconButton';
 import { Layer } from './Layer';
 import type { ModalFrameProps } from './ModalFrame';
@@ -16,12 +16,13 @@ export function Drawer({
   if (!open) return null;
   return (
     <Layer {...layer}>
-      <Animated.View
-        entering={FadeInLeft.duration(durations.fast)}
+      <FadeIn
+        from="left"
+        duration={durations.fast}
         style={{ flex: 1, width: 280, maxWidth: '80%', backgroundColor: colors.surface }}
       >
         {children}
-      </Animated.View>
+      </FadeIn>
       <View className="absolute right-2.5" style={{ top: top + 20 }}>
         <IconButton icon="close" label="Close" variant="photo" onPress={layer.onClose} />
       </View>

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureRoot } from './GestureRoot';
 import { passThrough } from './passThrough';
 
 export interface ModalFrameProps {
@@ -20,7 +20,7 @@ export function ModalFrame({ label, onClose, children }: ModalFrameProps): React
       aria-label={label}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={{ flex: 1 }}>
+      <GestureRoot style={{ flex: 1 }}>
         <View
           aria-hidden
           className="absolute inset-0 bg-black/70"
@@ -30,7 +30,7 @@ export function ModalFrame({ label, onClose, children }: ModalFrameProps): React
         <KeyboardAvoidingView behavior="padding" style={[passThrough, { flex: 1 }]}>
           <View style={[passThrough, { flex: 1 }]}>{children}</View>
         </KeyboardAvoidingView>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }

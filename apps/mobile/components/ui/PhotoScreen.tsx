@@ -1,17 +1,13 @@
 import type { Href } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, {
-  interpolate,
-  useAnimatedScrollHandler,
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DRIVER } from '@/lib/design/motion';
 import { Footer } from './Footer';
 import { Frost } from './Frost';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useAnimatedValue } from './useAnimatedValue';
 import { useBack } from './useBack';
 
 const COLUMN = 'w-full max-w-column self-center';
@@ -33,12 +29,16 @@ export function PhotoScreen({ title, back, hero, right, footer, children }: Phot
   const insets = useSafeAreaInsets();
   const goBack = useBack(back);
   const [heroHeight, setHeroHeight] = useState(0);
-  const scrolled = useSharedValue(0);
-  const onScroll = useAnimatedScrollHandler((event) => scrolled.set(event.contentOffset.y));
+  const scrolled = useAnimatedValue(0);
+  const onScroll = Animated.event([{ nativeEvent: { contentOffset: { y: scrolled } } }], DRIVER);
   const solidAt = Math.max(heroHeight - insets.top - BAR_HEIGHT - FADE_DISTANCE, FADE_DISTANCE);
-  const fade = useAnimatedStyle(() => ({
-    opacity: interpolate(scrolled.get(), [solidAt - FADE_DISTANCE, solidAt], [0, 1], 'clamp'),
-  }));
+  const fade = {
+    opacity: scrolled.interpolate({
+      inputRange: [solidAt - FADE_DISTANCE, solidAt],
+      outputRange: [0, 1],
+      extrapolate: 'clamp',
+    }),
+  };
 
   return (
     <View className="flex-1 bg-page">

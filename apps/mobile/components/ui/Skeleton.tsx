@@ -1,8 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import { Animated, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { cycle } from '@/lib/design/motion';
 import { colors, durations } from '@/lib/design/tokens';
 import { cx } from './cx';
+import { useAnimatedValue } from './useAnimatedValue';
 
 /** A pulsing block. Give it the size and radius of what will take its place. */
 export function Skeleton({
@@ -12,13 +13,13 @@ export function Skeleton({
   className?: string;
   style?: StyleProp<ViewStyle>;
 }): ReactElement {
-  const light = useSharedValue(0);
-  const pulse = useAnimatedStyle(() => ({ opacity: light.get() }));
-  useEffect(() => light.set(withRepeat(withTiming(1, { duration: durations.slow * 2 }), -1, true)), [light]);
+  const phase = useAnimatedValue(0);
+  useEffect(() => cycle(phase, durations.slow * 4), [phase]);
+  const opacity = phase.interpolate({ inputRange: [0, 0.5, 1], outputRange: [0, 1, 0] });
 
   return (
     <View aria-hidden className={cx('skeleton', className)} style={style}>
-      <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.glass }, pulse]} />
+      <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.glass, opacity }]} />
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { durations } from '@/lib/design/tokens';
+import { FadeIn } from './FadeIn';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useToast } from './toast';
@@ -30,18 +30,14 @@ export function ToastView(): ReactElement {
       style={{ top: top + 16 }}
     >
       {current && (
-        <Animated.View
-          key={current.message}
-          entering={FadeInUp.duration(durations.base)}
-          style={{ maxWidth: '100%' }}
-        >
+        <FadeIn key={current.message} from="top" duration={durations.base} style={{ maxWidth: '100%' }}>
           <View className="max-w-md flex-row items-center gap-2.5 rounded-card border border-hairline bg-high px-4 py-3">
             <Icon name={KINDS[current.tone].icon} tone={current.tone} />
             <Text variant="label" className="shrink">
               {current.message}
             </Text>
           </View>
-        </Animated.View>
+        </FadeIn>
       )}
     </View>
   );

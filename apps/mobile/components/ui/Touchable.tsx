@@ -1,8 +1,14 @@
 import { forwardRef, type ReactElement, type ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-
-const SPRING = { stiffness: 600, damping: 30, mass: 0.6 };
+import {
+  Animated,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+import { spring } from '@/lib/design/motion';
+import { useAnimatedValue } from './useAnimatedValue';
 
 // Animated outside and styled inside, so that NativeWind only ever merges plain styles.
 const AnimatedPressable = Animated.createAnimatedComponent(
@@ -20,20 +26,19 @@ interface TouchableProps extends Omit<PressableProps, 'children' | 'style'> {
 
 /** The base of everything that can be pressed. */
 export function Touchable({ label, style, onPressIn, onPressOut, ...rest }: TouchableProps): ReactElement {
-  const scale = useSharedValue(1);
-  const pressed = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const scale = useAnimatedValue(1);
 
   return (
     <AnimatedPressable
       role="button"
       aria-label={label}
-      style={[style, pressed]}
+      style={[style, { transform: [{ scale }] }]}
       onPressIn={(event) => {
-        scale.set(withSpring(0.97, SPRING));
+        spring(scale, 0.97);
         onPressIn?.(event);
       }}
       onPressOut={(event) => {
-        scale.set(withSpring(1, SPRING));
+        spring(scale, 1);
         onPressOut?.(event);
       }}
       {...rest}

@@ -1,1 +1,3 @@
-export { AnalyticsScreen as default } from '@/components/analytics/AnalyticsScreen';
+import { operationsScreen } from '@/components/deferred/operationsScreen';
+
+export default operationsScreen('AnalyticsScreen');

@@ -1,1 +1,3 @@
-export { AuditScreen as default } from '@/components/audit/AuditScreen';
+import { operationsScreen } from '@/components/deferred/operationsScreen';
+
+export default operationsScreen('AuditScreen');

@@ -1,1 +1,3 @@
-export { EventsScreen as default } from '@/components/events/EventsScreen';
+import { operationsScreen } from '@/components/deferred/operationsScreen';
+
+export default operationsScreen('EventsScreen');

@@ -1,1 +1,3 @@
-export { FloorEditor as default } from '@/components/floorplan/editor/FloorEditor';
+import { operationsScreen } from '@/components/deferred/operationsScreen';
+
+export default operationsScreen('FloorEditor');

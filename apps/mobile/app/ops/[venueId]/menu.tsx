@@ -1,1 +1,3 @@
-export { MenuScreen as default } from '@/components/menu/MenuScreen';
+import { operationsScreen } from '@/components/deferred/operationsScreen';
+
+export default operationsScreen('MenuScreen');

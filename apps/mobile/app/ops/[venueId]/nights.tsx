@@ -1,1 +1,3 @@
-export { NightsScreen as default } from '@/components/nights/NightsScreen';
+import { operationsScreen } from '@/components/deferred/operationsScreen';
+
+export default operationsScreen('NightsScreen');

@@ -1,1 +1,3 @@
-export { OrdersScreen as default } from '@/components/orders/OrdersScreen';
+import { operationsScreen } from '@/components/deferred/operationsScreen';
+
+export default operationsScreen('OrdersScreen');

@@ -1,1 +1,3 @@
-export { ScanScreen as default } from '@/components/door/ScanScreen';
+import { operationsScreen } from '@/components/deferred/operationsScreen';
+
+export default operationsScreen('ScanScreen');

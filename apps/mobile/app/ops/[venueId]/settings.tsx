@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/components/venues/SettingsScreen';
+import { operationsScreen } from '@/components/deferred/operationsScreen';
+
+export default operationsScreen('SettingsScreen');

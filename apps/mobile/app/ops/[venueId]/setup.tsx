@@ -1,1 +1,3 @@
-export { SetupScreen as default } from '@/components/venues/SetupScreen';
+import { operationsScreen } from '@/components/deferred/operationsScreen';
+
+export default operationsScreen('SetupScreen');

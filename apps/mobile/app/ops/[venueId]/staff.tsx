@@ -1,1 +1,3 @@
-export { StaffScreen as default } from '@/components/staff/StaffScreen';
+import { operationsScreen } from '@/components/deferred/operationsScreen';
+
+export default operationsScreen('StaffScreen');

@@ -1,1 +1,3 @@
-export { TonightScreen as default } from '@/components/door/TonightScreen';
+import { operationsScreen } from '@/components/deferred/operationsScreen';
+
+export default operationsScreen('TonightScreen');

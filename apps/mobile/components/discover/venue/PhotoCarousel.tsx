@@ -2,14 +2,14 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 import { Photo } from '@/components/ui/Photo';
 
-export interface PhotoCarouselProps {
+interface PhotoCarouselProps {
   uris: (string | null)[];
   index: number;
   onChange: (index: number) => void;
   size: { width: number; height: number };
 }
 
-export default function PhotoCarousel({ uris, index, onChange, size }: PhotoCarouselProps): ReactElement {
+export function PhotoCarousel({ uris, index, onChange, size }: PhotoCarouselProps): ReactElement {
   const carousel = useRef<CarouselRef>(null);
   useEffect(() => {
     if (carousel.current?.getCurrentIndex() !== index) carousel.current?.scrollTo({ index, animated: true });

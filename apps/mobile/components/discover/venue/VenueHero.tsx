@@ -1,7 +1,8 @@
 import { findCity } from '@banquette/core/shared/cities';
 import type { Venue } from '@banquette/core/venues/schema';
-import { lazy, Suspense, useState, type ComponentType, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useGestures } from '@/components/deferred/useGestures';
 import { passThrough } from '@/components/ui/passThrough';
 import { Photo } from '@/components/ui/Photo';
 import { Poster } from '@/components/ui/Poster';
@@ -10,16 +11,12 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { usePhotoUri } from '@/hooks/photos/usePhotoUri';
 import { dotted } from '../words';
-import type { PhotoCarouselProps } from './PhotoCarousel';
-
-// The carousel loads after the page. Until then, or if it cannot, the still photo beneath it shows.
-const PhotoCarousel = lazy<ComponentType<PhotoCarouselProps>>(() =>
-  import('./PhotoCarousel').catch(() => ({ default: () => null })),
-);
 
 export function VenueHero({ venue, height }: { venue: Venue; height: number }): ReactElement {
   const photoUri = usePhotoUri();
-  const [size, setSize] = useState<PhotoCarouselProps['size'] | null>(null);
+  // Until the carousel has loaded, or if it cannot, the still photo beneath it shows.
+  const gestures = useGestures().data;
+  const [size, setSize] = useState<{ width: number; height: number } | null>(null);
   const [turned, setTurned] = useState(0);
   const uris = venue.photos.map((photo) => photoUri(photo));
   const index = turned < uris.length ? turned : 0;
@@ -37,11 +34,9 @@ export function VenueHero({ venue, height }: { venue: Venue; height: number }): 
         className="justify-end"
         style={{ minHeight: height }}
       >
-        {size && uris.length > 1 && (
+        {gestures && size && uris.length > 1 && (
           <View aria-hidden className="absolute inset-0">
-            <Suspense>
-              <PhotoCarousel uris={uris} index={index} onChange={setTurned} size={size} />
-            </Suspense>
+            <gestures.PhotoCarousel uris={uris} index={index} onChange={setTurned} size={size} />
           </View>
         )}
         <View className="px-5 pb-3 pt-24" style={passThrough}>

@@ -1,7 +1,10 @@
 import type { Box } from '@banquette/core/floorplan/geometry';
 import { useState, type ReactElement } from 'react';
 import { View, type LayoutRectangle } from 'react-native';
-import { PanZoom, type PanZoomProps } from './PanZoom';
+import { useGestures } from '@/components/deferred/useGestures';
+import { QueryView } from '@/components/ui/QueryView';
+import { Skeleton } from '@/components/ui/Skeleton';
+import type { PanZoomProps } from './PanZoom';
 
 interface FloorViewportProps extends Omit<PanZoomProps, 'stage'> {
   /** All that there is to see, in points. */
@@ -12,6 +15,7 @@ interface FloorViewportProps extends Omit<PanZoomProps, 'stage'> {
 /** The framed window onto a room. */
 export function FloorViewport({ room, className = 'flex-1', ...rest }: FloorViewportProps): ReactElement {
   const [size, setSize] = useState<LayoutRectangle | null>(null);
+  const gestures = useGestures();
 
   return (
     <View
@@ -24,7 +28,11 @@ export function FloorViewport({ room, className = 'flex-1', ...rest }: FloorView
         if (layout.width > 0 && layout.height > 0) setSize(layout);
       }}
     >
-      {size && <PanZoom stage={{ room, width: size.width - 2, height: size.height - 2 }} {...rest} />}
+      <QueryView query={gestures} skeleton={<Skeleton className="flex-1" />}>
+        {({ PanZoom }) =>
+          size && <PanZoom stage={{ room, width: size.width - 2, height: size.height - 2 }} {...rest} />
+        }
+      </QueryView>
     </View>
   );
 }

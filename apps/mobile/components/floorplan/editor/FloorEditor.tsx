@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { useGestures } from '@/components/deferred/useGestures';
 import { DisplacedBookings } from '@/components/nights/DisplacedBookings';
 import { OpsScreen } from '@/components/ops/OpsScreen';
 import { Button } from '@/components/ui/Button';
@@ -19,7 +20,6 @@ import { sizes } from '@/lib/design/tokens';
 import { selectedPiece } from '@/store/floorDraft';
 import { ConflictDialog } from './ConflictDialog';
 import { EditBar } from './EditBar';
-import { EditorCanvas } from './EditorCanvas';
 import { PlaceControls } from './PlaceControls';
 import { RoomSummary } from './RoomSummary';
 import { TableForm } from './TableForm';
@@ -30,6 +30,7 @@ export function FloorEditor(): ReactElement {
   const { venue } = useOpsVenue();
   const { currency } = venue;
   const wide = useWide();
+  const gestures = useGestures();
   const insets = useSafeAreaInsets();
   const { store, loading, isDirty, flaws, save, conflict } = useFloorEditor(venue, () =>
     toast.success('Floorplan saved'),
@@ -90,7 +91,9 @@ export function FloorEditor(): ReactElement {
             <View className="flex-1 gap-3" style={{ marginBottom: insets.bottom + sizes.gutter }}>
               <Tools store={store} />
               {!conflict && <FormError error={save.error} />}
-              <EditorCanvas store={store} flaws={flaws} currency={currency} />
+              <QueryView query={gestures} skeleton={<Skeleton className="flex-1" />}>
+                {({ EditorCanvas }) => <EditorCanvas store={store} flaws={flaws} currency={currency} />}
+              </QueryView>
               <EditBar store={store} isDirty={isDirty} onEdit={wide ? undefined : () => setAsked(true)} />
             </View>
           </ListWithInspector>

@@ -1,0 +1,3 @@
+import { deferredCode } from '@/hooks/shared/deferredCode';
+
+export const useGestures = deferredCode('gestures', () => import('./gestures'));
