@@ -47,8 +47,12 @@ export function createDevCalls(services: Services): Record<string, unknown> {
       return {};
     }),
 
-    // The bench's two baselines.
+    // The bench's baselines.
     devNoop: onCall(() => ({})),
+    devReadAndRefuse: onCall(async ({ auth }) => {
+      await getFirestore().doc(`users/${auth?.uid}`).get();
+      refuse('table-unavailable');
+    }),
     devMinimalTransaction: devCall(z.object({ key: idSchema }), ({ key }) =>
       getFirestore().runTransaction(async (transaction) => {
         const ref = getFirestore().doc(`devBench/${key}`);
