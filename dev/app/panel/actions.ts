@@ -6,15 +6,8 @@ import { whenOnline } from '@/lib/api/when-online';
 import { queryClient } from '@/lib/query-client';
 import { onAccountChange } from '@/store/account';
 import type { DemoLogin } from '../../demo/logins';
+import type { SentMessage } from '../../functions/src/sentMessage';
 import { emulators } from '../emulators';
-
-export interface SentMessage {
-  channel: 'mail' | 'sms';
-  to: string;
-  subject: string | null;
-  text: string;
-  sentAt: number;
-}
 
 function callDev<Output>(name: string, input: object = {}): Promise<Output> {
   const callable = httpsCallableFromURL<object, Output>(

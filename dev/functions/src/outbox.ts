@@ -2,15 +2,7 @@ import { GrpcStatus, type CollectionReference } from 'firebase-admin/firestore';
 import { collection } from '../../../functions/src/kernel/collections';
 import { derivedId } from '../../../functions/src/kernel/ids';
 import type { MailService, Message, SmsService } from '../../../functions/src/kernel/services';
-
-export interface SentMessage {
-  channel: 'mail' | 'sms';
-  to: string;
-  subject: string | null;
-  text: string;
-  /** Real time, which keeps the order when the dev clock moves. */
-  sentAt: number;
-}
+import type { SentMessage } from './sentMessage';
 
 const outbox = (): CollectionReference<SentMessage> => collection('devOutbox');
 

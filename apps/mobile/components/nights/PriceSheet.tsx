@@ -1,11 +1,10 @@
 import { priceSchema, type Price, type Table } from '@banquette/core/floorplan/schema';
 import { formatWhen, ownPrice, usualPrice, type When } from '@banquette/core/nights/prices';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { PriceFields } from '@/components/floorplan/PriceFields';
 import { Button } from '@/components/ui/Button';
 import { confirmDiscard } from '@/components/ui/confirm';
 import { FormError } from '@/components/ui/form/FormError';
-import { FormMoney } from '@/components/ui/form/FormMoney';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -49,22 +48,7 @@ export function PriceSheet({
 
   return (
     <Sheet open onClose={close} eyebrow={formatWhen(when)} title={title}>
-      <View className="flex-row gap-3">
-        <FormMoney
-          control={control}
-          name="minSpendCents"
-          label="Minimum spend"
-          currency={currency}
-          className="flex-1"
-        />
-        <FormMoney
-          control={control}
-          name="depositCents"
-          label="Deposit"
-          currency={currency}
-          className="flex-1"
-        />
-      </View>
+      <PriceFields control={control} currency={currency} />
       <Text variant="caption">
         {tables.length > 1 && `This prices all ${tables.length} tables. `}
         Bookings already made keep the price that they agreed.

@@ -8,12 +8,12 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { FormMoney } from '@/components/ui/form/FormMoney';
 import { FormNumber } from '@/components/ui/form/FormNumber';
 import { FormSwitch } from '@/components/ui/form/FormSwitch';
 import { FormText } from '@/components/ui/form/FormText';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import type { DraftStore } from '@/store/floorDraft';
+import { PriceFields } from '../PriceFields';
 
 interface TableFormProps {
   store: DraftStore;
@@ -71,22 +71,7 @@ export function TableForm({ store, table, currency }: TableFormProps): ReactElem
           </ChipRow>
         )}
       </View>
-      <View className="flex-row gap-3">
-        <FormMoney
-          control={control}
-          name="minSpendCents"
-          label="Minimum spend"
-          currency={currency}
-          className="flex-1"
-        />
-        <FormMoney
-          control={control}
-          name="depositCents"
-          label="Deposit"
-          currency={currency}
-          className="flex-1"
-        />
-      </View>
+      <PriceFields control={control} currency={currency} />
       {inZone.length > 1 && (
         <Button
           label={`Price all ${inZone.length} in ${zone} like this`}
