@@ -1,6 +1,6 @@
 import { sumOf } from '@banquette/core/shared/money';
 import { expect, test } from 'vitest';
-import { adminDb, aPerson, aVenue, pay, readDoc, readDocs } from '../support';
+import { adminDb, aPerson, aVenue, outcomesOf, pay, readDoc, readDocs } from '../support';
 import { anEvent } from '../support/events';
 
 test('300 buyers of mixed quantities get 100 tickets, and nobody is refused an amount that is still there', async () => {
@@ -30,4 +30,17 @@ test('300 buyers of mixed quantities get 100 tickets, and nobody is refused an a
     sold: 100 - left,
     holds: [],
   });
+});
+
+test('of ten buyers who each ask twice at once for 2 of the last 3, one succeeds', async () => {
+  const venue = await aVenue();
+  for (let round = 0; round < 5; round++) {
+    const { eventId } = await anEvent(venue, { ticketCap: 3 });
+    const buyers = await Promise.all(Array.from({ length: 10 }, () => aPerson()));
+    const calls = buyers
+      .flatMap((buyer) => [buyer, buyer])
+      .map((buyer) => buyer.call('holdTickets', { eventId, qty: 2, requestId: 'tap' }));
+    expect(await outcomesOf(calls)).toEqual({ ok: 2, 'too-few-tickets': 18 });
+    expect(await readDocs(adminDb.collection('tickets').where('eventId', '==', eventId))).toHaveLength(1);
+  }
 });
