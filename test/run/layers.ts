@@ -3,7 +3,8 @@ import path from 'node:path';
 import { start, succeeds } from '../../dev/run/processes';
 import { emulatorEnv, stackFolder } from '../../dev/run/settings';
 
-export const LAYERS = ['unit', 'phone', 'rules', 'functions', 'e2e', 'races'] as const;
+// The browser goes last. After its listeners the emulator commits so slowly that a race runs into lock timeouts.
+export const LAYERS = ['unit', 'phone', 'rules', 'functions', 'races', 'e2e'] as const;
 export type Layer = (typeof LAYERS)[number];
 
 export interface Tally {
